@@ -1,0 +1,28 @@
+import { page, pageQuery } from '../../schemas/common';
+import { owedRefund, paymentMethod } from '../../schemas/money/payments';
+import { endpoint } from '../endpoint';
+
+export const listPaymentMethods = endpoint({
+  method: 'GET',
+  path: '/me/payment-methods',
+  summary: 'The ways in which I can pay',
+  access: 'member',
+  answer: page(paymentMethod),
+});
+
+export const listOwedRefunds = endpoint({
+  method: 'GET',
+  path: '/admin/refunds',
+  summary: 'Refunds that are pending or failed, oldest first',
+  access: 'admin',
+  query: pageQuery,
+  answer: page(owedRefund),
+});
+
+export const retryRefund = endpoint({
+  method: 'POST',
+  path: '/admin/refunds/{id}/retry',
+  summary: 'Send a failed refund again now',
+  access: 'admin',
+  answer: owedRefund,
+});
