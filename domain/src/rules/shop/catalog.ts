@@ -1,0 +1,38 @@
+import type { Language, Localized } from '../language';
+
+export const MAX_PRODUCT_IMAGES = 10;
+export const MAX_OPTIONS = 50;
+export const MAX_REVIEW_PHOTOS = 5;
+
+/** A category is free text. These usual ones are translated, and come first in this order. */
+const categoryNames = new Map<string, Localized>([
+  ['feeding', { en: 'Feeding', ko: '수유·식기' }],
+  ['bath', { en: 'Bath', ko: '목욕·위생' }],
+  ['clothes', { en: 'Clothes', ko: '의류' }],
+  ['play', { en: 'Play', ko: '놀이' }],
+  ['food', { en: 'Food', ko: '이유식·간식' }],
+  ['sleep', { en: 'Sleep', ko: '수면' }],
+  ['outing', { en: 'Going out', ko: '외출' }],
+  ['maternity', { en: 'Pregnancy', ko: '임신·출산' }],
+]);
+
+export const usualCategories = [...categoryNames.keys()];
+
+export const categoryName = (category: string, language: Language): string =>
+  categoryNames.get(category)?.[language] ?? category;
+
+/** Picks between a field and its optional English twin, such as `title` and `titleEn`. */
+export const inLanguage = (language: Language, text: string, english: string | null): string =>
+  language === 'en' && english ? english : text;
+
+export const ratingAverage = (sum: number, count: number): number =>
+  count === 0 ? 0 : Math.round((sum * 10) / count) / 10;
+
+// With fewer, a neighbor could guess who bought what.
+const MIN_NEARBY_FAMILIES = 5;
+
+/** Counting stops here, so this figure means "this many or more". */
+export const MAX_NEARBY_FAMILIES = 100;
+
+export const shownFamilies = (families: number): number | null =>
+  families >= MIN_NEARBY_FAMILIES ? families : null;
