@@ -36,7 +36,7 @@ export const profileInput = z.object({
 
 export const codeRequest = z.object({ contact });
 export const codeCheck = z.object({ contact, code: typedDigits });
-export const refreshInput = z.object({ refreshToken: z.string().max(200) });
+export const refreshInput = z.object({ refreshToken: z.string().max(600) });
 
 export const signedIn = z.object({ accessToken: z.string(), refreshToken: z.string(), user });
 export type SignedIn = z.input<typeof signedIn>;

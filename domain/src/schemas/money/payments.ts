@@ -6,13 +6,12 @@ export const paymentMethodId = text(100);
 export const paymentMethod = z.object({ id: z.string(), label: z.string() });
 export type PaymentMethod = z.input<typeof paymentMethod>;
 
-/** A `failed` refund is still owed, and is retried until it is `paid`. */
-export const refundStatus = z.enum(['pending', 'paid', 'failed']);
-
 export const refund = z.object({
   id: z.string(),
   amount: z.number(),
-  status: refundStatus,
+  status: z
+    .enum(['pending', 'paid'])
+    .describe('Pending until the processor confirms it, through any retries'),
   reason: z.string(),
   createdAt: instant,
   paidAt: instant.nullable(),
@@ -22,7 +21,7 @@ export type Refund = z.input<typeof refund>;
 export const owedRefund = refund.extend({
   subjectType: z.enum(['order', 'booking']),
   subjectId: z.string(),
-  attempts: z.number(),
+  failures: z.number().describe('Above 0 when the processor refused it or did not answer'),
   retryAt: instant.nullable(),
 });
 export type OwedRefund = z.input<typeof owedRefund>;

@@ -1,0 +1,1 @@
+-- Guards of the shop that the table definitions cannot express.

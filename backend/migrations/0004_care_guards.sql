@@ -1,0 +1,1 @@
+-- Guards of childcare that the table definitions cannot express.

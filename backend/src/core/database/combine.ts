@@ -1,0 +1,45 @@
+import type { Write, Writes } from './writes';
+
+export const flatten = (writes: Writes): Write[] =>
+  ([writes] as unknown[]).flat(Infinity).filter(Boolean) as Write[];
+
+interface Statement {
+  text: string;
+  name?: string;
+}
+
+// Each name costs memory in every connection, so rare shapes past this many are planned afresh.
+const MAX_PREPARED = 300;
+const statements = new Map<string, Statement>();
+
+function build(writes: Write[]): string {
+  let taken = 0;
+  const steps: string[] = [];
+  const counts: string[] = [];
+  for (const [index, { text, values, rows }] of writes.entries()) {
+    const offset = taken;
+    steps.push(`w${index} as (${text.replace(/\$(\d+)/g, (_, n) => `$${Number(n) + offset}`)} returning 1)`);
+    taken += values.length;
+    // Reading each step's count is what makes PostgreSQL run the steps in order.
+    const count = `(select count(*) from w${index})`;
+    counts.push(rows === undefined ? count : `expect_rows(${count}, $${++taken})`);
+  }
+  return `with ${steps.join(', ')} select ${counts.join(' + ')}`;
+}
+
+/** Joins writes into one statement: one round trip, all or nothing, and no lock held while Node is busy. */
+export function combine(writes: Write[]): Statement & { values: unknown[] } {
+  const shape = writes.map(({ text, rows }) => (rows === undefined ? text : `${text}!`)).join(';');
+  let statement = statements.get(shape);
+  if (!statement) {
+    statement = { text: build(writes) };
+    if (statements.size < MAX_PREPARED) {
+      statement.name = `commit_${statements.size}`;
+      statements.set(shape, statement);
+    }
+  }
+  return {
+    ...statement,
+    values: writes.flatMap(({ values, rows }) => (rows === undefined ? values : [...values, rows])),
+  };
+}

@@ -1,0 +1,65 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import { DatabaseDown } from '../errors';
+import type { Driver } from './driver';
+import { postgresListener } from './postgresListener';
+
+// An error that the server did not send comes from the connection.
+function connectionFault(error: unknown): never {
+  if (error instanceof pg.DatabaseError || error instanceof TypeError) throw error;
+  throw new DatabaseDown('The database did not answer', { cause: error });
+}
+
+const ignore = () => undefined;
+
+export function openPostgres(url: string, connections = 16): Driver {
+  const config = { connectionString: url, connectionTimeoutMillis: 10_000, options: '-c TimeZone=UTC' };
+  const pool = new pg.Pool({ ...config, max: connections });
+  // A broken connection fails the query that is using it, and the pool makes a new one.
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const listener = postgresListener(config);
+  const current = new AsyncLocalStorage<pg.PoolClient>();
+
+  const query = (statement: pg.QueryConfig, values?: unknown[]) =>
+    (current.getStore() ?? pool).query(statement, values).catch(connectionFault);
+
+  async function between<Result>(
+    [open, close, undo]: [string, string, string],
+    work: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect().catch(connectionFault);
+    let broken = false;
+    try {
+      await client.query(open).catch(connectionFault);
+      const result = await work(client);
+      const { command } = await client.query(close).catch(connectionFault);
+      if (command === 'ROLLBACK') throw new Error('A failed statement was ignored inside a transaction');
+      return result;
+    } catch (error) {
+      await client.query(undo).catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  return {
+    kind: 'postgres',
+    // Drizzle only ever calls `query` on its client, since transactions are opened here.
+    orm: drizzle({ client: { query } as unknown as pg.Pool, casing: 'snake_case' }),
+    query: async (text, values, name) => (await query({ text, name }, values)).rows,
+    script: async (text) => void (await query({ text })),
+    transaction: (work) => between(['begin', 'commit', 'rollback'], (client) => current.run(client, work)),
+    exclusively(name, work) {
+      const lock = `hashtext(${pg.escapeLiteral(name)})`;
+      const unlock = `select pg_advisory_unlock(${lock})`;
+      return between([`select pg_advisory_lock(${lock})`, unlock, unlock], () => work());
+    },
+    listen: listener.listen,
+    async close() {
+      await listener.close();
+      await pool.end();
+    },
+  };
+}

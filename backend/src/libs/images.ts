@@ -1,0 +1,42 @@
+import { fileUnreadable, pictureTooLarge } from '@dodam/domain/refusals/account';
+import { MAX_PICTURE_PIXELS, PICTURE_WIDTHS } from '@dodam/domain/rules/account/uploads';
+import { fileTypeFromBuffer } from 'file-type';
+
+export const WEBP = 'image/webp';
+const PDF = 'application/pdf';
+// sharp would also take SVG, which can hold scripts.
+const PICTURES = new Set(['image/jpeg', 'image/png', WEBP]);
+
+export const FULL_WIDTH = Math.max(...PICTURE_WIDTHS);
+
+// sharp is large, and many processes never see an upload.
+async function open(bytes: Buffer) {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  return sharp(bytes, { limitInputPixels: false });
+}
+
+/** Upright, without metadata, and no wider than `width`. */
+export async function toWebp(bytes: Buffer, width: number): Promise<Buffer> {
+  return (await open(bytes))
+    .rotate()
+    .resize({ width, height: width * 4, fit: 'inside', withoutEnlargement: true })
+    .webp({ quality: 82, effort: 2 })
+    .toBuffer();
+}
+
+/** Judges a file by its content, and gives the form in which it is stored. */
+export async function acceptFile(
+  bytes: Buffer,
+  pdfAllowed: boolean,
+): Promise<{ bytes: Buffer; type: string }> {
+  const unreadable = () => {
+    throw fileUnreadable(pdfAllowed);
+  };
+  const type = (await fileTypeFromBuffer(bytes).catch(unreadable))?.mime ?? '';
+  if (pdfAllowed && type === PDF) return { bytes, type };
+  if (!PICTURES.has(type)) unreadable();
+  const { width, height } = await (await open(bytes)).metadata().catch(unreadable);
+  if (width * height > MAX_PICTURE_PIXELS) throw pictureTooLarge(MAX_PICTURE_PIXELS);
+  return { bytes: await toWebp(bytes, FULL_WIDTH).catch(unreadable), type: WEBP };
+}

@@ -1,0 +1,60 @@
+import { and, eq, gt, inArray, lte, or, sql } from 'drizzle-orm';
+import type { Actor } from '../../core/access';
+import { firstRow, prepared, type Db } from '../../core/database/db';
+import { asWrite, insertRows } from '../../core/database/writes';
+import { devices, sessions } from '../../models/account/sessions';
+import { users } from '../../models/account/users';
+
+const actorQuery = prepared((db) =>
+  db
+    .select({
+      id: users.id,
+      sessionId: sessions.id,
+      role: users.role,
+      nickname: users.nickname,
+      stage: users.stage,
+      neighborhoodId: users.neighborhoodId,
+      suspendedAt: users.suspendedAt,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), sql`${users.deletedAt} is null`))
+    .prepare('actor'),
+);
+
+export const findActor = (db: Db, sessionId: string): Promise<Actor | undefined> =>
+  firstRow(actorQuery(db).execute({ sessionId }));
+
+export const insertSession = (row: typeof sessions.$inferInsert) => insertRows(sessions, [row]);
+
+/** Gives nothing if the session has ended or a later generation was used. */
+export const advanceSession = (
+  db: Db,
+  id: string,
+  next: { generation: number; expiresAt: Date },
+  now: Date,
+) =>
+  firstRow(
+    db
+      .update(sessions)
+      .set(next)
+      .where(and(eq(sessions.id, id), lte(sessions.generation, next.generation), gt(sessions.expiresAt, now)))
+      .returning(),
+  );
+
+export async function deleteSession(db: Db, id: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, id));
+}
+
+export async function deleteExpiredSessions(db: Db, now: Date): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.expiresAt, now));
+}
+
+/** A token has one owner, and a sign-in has one token. */
+export const replaceDevice = (db: Db, row: typeof devices.$inferInsert) => [
+  asWrite(db.delete(devices).where(or(eq(devices.token, row.token), eq(devices.sessionId, row.sessionId)))),
+  insertRows(devices, [row]),
+];
+
+export const dropDevices = (db: Db, tokens: string[]) =>
+  asWrite(db.delete(devices).where(inArray(devices.token, tokens)));

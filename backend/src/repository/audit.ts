@@ -1,0 +1,18 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../core/database/db';
+
+/** One invariant. `offenders` selects an `id` for each row that breaks it. */
+export interface Invariant {
+  broken: string;
+  offenders: SQL;
+}
+
+const LISTED = 20;
+
+export async function findOffenders(db: Db, invariant: Invariant): Promise<string[]> {
+  // Materialised, or the planner would bet on finding offenders early and pick a slow plan.
+  const rows = await db.rows<{ id: string }>(
+    sql`with offenders as materialized (${invariant.offenders}) select id::text from offenders limit ${LISTED}`,
+  );
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,41 @@
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { firstRow, prepared, type Db } from '../../core/database/db';
+import { insertRows, updateRow } from '../../core/database/writes';
+import { charges, type Charge } from '../../models/money/charges';
+
+export const findCharge = (db: Db, id: string) =>
+  firstRow(db.select().from(charges).where(eq(charges.id, id)));
+
+const liveChargeQuery = prepared((db) =>
+  db
+    .select()
+    .from(charges)
+    .where(
+      sql`${charges.subjectId} = any(${sql.placeholder('ids')}::uuid[]) and ${charges.status} in ('open', 'approved')`,
+    )
+    .prepare('live_charges'),
+);
+
+/** Each subject's open or approved charge; it has one at most. */
+export const liveChargesOf = (db: Db, ids: string[]) => liveChargeQuery(db).execute({ ids });
+
+export const findLiveCharge = (db: Db, subjectId: string) => firstRow(liveChargesOf(db, [subjectId]));
+
+export const insertCharge = (row: Charge) => insertRows(charges, [row]);
+
+export const endCharge = ({ id, status, ref }: Charge) =>
+  updateRow(charges, { id, status: 'open' }, { status, ref });
+
+/** Takes overdue attempts for this process until `nextCheck`. */
+export function claimOpenCharges(db: Db, now: Date, nextCheck: Date, limit: number) {
+  const due = db
+    .select({ id: charges.id })
+    .from(charges)
+    .where(and(eq(charges.status, 'open'), lte(charges.checkAt, now)))
+    .limit(limit);
+  return db
+    .update(charges)
+    .set({ checkAt: nextCheck })
+    .where(inArray(charges.id, due.for('update', { skipLocked: true })))
+    .returning();
+}

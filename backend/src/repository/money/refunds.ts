@@ -1,0 +1,55 @@
+import type { PageQuery } from '@dodam/domain/schemas/common';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { firstRow, prepared, type Db } from '../../core/database/db';
+import { insertRows, updateRow } from '../../core/database/writes';
+import { byCreation, pageOf } from '../../core/paging';
+import { charges, refunds, type Charge, type RefundRow } from '../../models/money/charges';
+
+const isOwed = eq(refunds.status, 'pending');
+
+export const findRefund = (db: Db, id: string) =>
+  firstRow(db.select().from(refunds).where(eq(refunds.id, id)));
+
+const refundsQuery = prepared((db) =>
+  db
+    .select()
+    .from(refunds)
+    .where(sql`${refunds.subjectId} = any(${sql.placeholder('ids')}::uuid[])`)
+    .orderBy(refunds.createdAt, refunds.id)
+    .prepare('refunds'),
+);
+
+/** The refunds of several orders or bookings in one query. */
+export const refundsOf = (db: Db, ids: string[]) => refundsQuery(db).execute({ ids });
+
+export const insertRefund = (row: RefundRow) => insertRows(refunds, [row]);
+
+export const addRefunded = ({ id, refunded }: Charge, amount: number) =>
+  updateRow(charges, { id, status: 'approved', refunded }, { refunded: refunded + amount });
+
+export const changeOwedRefund = ({ id, attempt }: RefundRow, changes: Partial<RefundRow>) =>
+  updateRow(refunds, { id, attempt, status: 'pending' }, changes);
+
+/** Takes due refunds for this process until `retryAt`. */
+export function claimDueRefunds(db: Db, now: Date, retryAt: Date, limit: number) {
+  const due = db
+    .select({ id: refunds.id })
+    .from(refunds)
+    .where(and(isOwed, lte(refunds.retryAt, now)))
+    .limit(limit);
+  return db
+    .update(refunds)
+    .set({ retryAt })
+    .where(inArray(refunds.id, due.for('update', { skipLocked: true })))
+    .returning();
+}
+
+export const pageOwedRefunds = (db: Db, query: PageQuery) =>
+  pageOf<RefundRow>(query, byCreation(refunds, 'asc'), ({ after, order, limit }) =>
+    db
+      .select()
+      .from(refunds)
+      .where(and(isOwed, after))
+      .orderBy(...order)
+      .limit(limit),
+  );

@@ -1,0 +1,73 @@
+import { fillPath, type Endpoint } from '@dodam/domain/endpoints/endpoint';
+import { operatorsOnly } from '@dodam/domain/refusals/common';
+import { id, problem } from '@dodam/domain/schemas/common';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Actor } from '../../core/access';
+import type { Context } from '../../core/context';
+import { authenticate } from '../../services/account/sessions';
+import type { Reply, Route } from '../route';
+import { readUploadedFile } from './input';
+import { languageOf } from './language';
+import { perform } from './perform';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor: Actor | undefined;
+  }
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+}
+
+export function send(response: FastifyReply, { status, body, headers }: Reply): FastifyReply {
+  return response
+    .code(status)
+    .header('content-type', `application/${status >= 400 ? 'problem+' : ''}json; charset=utf-8`)
+    .header('cache-control', 'no-store')
+    .headers(headers)
+    .send(body);
+}
+
+function schemaOf({ path, summary, access, query, body, answer }: Endpoint) {
+  const names = [...path.matchAll(/\{(\w+)\}/g)].map(([, name]) => [name, id]);
+  return {
+    summary,
+    security: access === 'guest' ? [] : [{ bearer: [] }],
+    ...(names.length > 0 && { params: z.object(Object.fromEntries(names)) }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...(answer && { 200: answer }), '4xx': problem },
+  };
+}
+
+export function registerRoute(server: FastifyInstance, ctx: Context, route: Route): void {
+  const { endpoint } = route;
+
+  // Runs before the body is read, so a stranger learns nothing from how their input is judged.
+  async function admit(request: FastifyRequest): Promise<void> {
+    request.actor = await authenticate(ctx, request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
+    if (endpoint.access === 'admin' && request.actor.role !== 'admin') throw operatorsOnly();
+  }
+
+  server.route<{ Params: Record<string, string> }>({
+    method: endpoint.method,
+    url: fillPath(endpoint.path, (name) => `:${name}`),
+    schema: schemaOf(endpoint),
+    config: { endpoint },
+    onRequest: endpoint.access === 'guest' ? [] : [admit],
+    async handler(request, response) {
+      const call = {
+        ctx,
+        actor: request.actor,
+        params: request.params,
+        query: endpoint.query && request.query,
+        body: endpoint.body && request.body,
+        file: endpoint.upload && (await readUploadedFile(request)),
+        language: languageOf(request),
+        address: request.ip,
+      };
+      return send(response, await perform(route, call, request.headers['idempotency-key']));
+    },
+  });
+}

@@ -1,0 +1,66 @@
+import type { Endpoint, ParamsOf, Parsed } from '@dodam/domain/endpoints/endpoint';
+import type { Language } from '@dodam/domain/rules/language';
+import { z } from 'zod';
+import type { Actor } from '../core/access';
+import type { Context } from '../core/context';
+
+/** An answer that is ready to send, such as a file or a cached page. */
+export class Reply {
+  constructor(
+    readonly status: number,
+    readonly body: string | Buffer,
+    readonly headers: Record<string, string> = {},
+  ) {}
+}
+
+/** Encoding through the schema drops every field that the endpoint does not declare. */
+export const reply = <E extends Endpoint>(endpoint: E, answer: Parsed<E, 'answer'>, status = 200): Reply =>
+  new Reply(status, JSON.stringify(z.encode(endpoint.answer ?? z.never(), answer)));
+
+export interface Call<E extends Endpoint> {
+  ctx: Context;
+  actor: E['access'] extends 'guest' ? undefined : Actor;
+  params: ParamsOf<E>;
+  query: Parsed<E, 'query'>;
+  body: Parsed<E, 'body'>;
+  file: E['upload'] extends true ? Buffer : undefined;
+  language: Language;
+  /** The caller's network address. */
+  address: string;
+}
+
+interface RouteOptions {
+  /**
+   * The service is safe to run twice, and is not wrapped in a transaction with its idempotency key.
+   * One that waits for the processor must say this.
+   */
+  resumable?: true;
+}
+
+export interface Route extends RouteOptions {
+  endpoint: Endpoint;
+  handle(call: never): Promise<Reply>;
+}
+
+// A service with nothing to say answers `{ ok: true }`.
+// eslint-disable-next-line @typescript-eslint/no-invalid-void-type
+type Result<E extends Endpoint> =
+  Parsed<E, 'answer'> extends { ok: true } ? void : Parsed<E, 'answer'> | Reply;
+
+/** Binds an endpoint to one service call. When the service loses a race, it is run again. */
+export function route<E extends Endpoint>(
+  endpoint: E,
+  serve: (call: Call<E>) => Promise<Result<E>>,
+  options: RouteOptions = {},
+): Route {
+  return {
+    ...options,
+    endpoint,
+    async handle(call: Call<E>) {
+      const result: unknown = await serve(call);
+      return result instanceof Reply
+        ? result
+        : reply(endpoint, (result ?? { ok: true }) as Parsed<E, 'answer'>);
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { Job } from '../batch/jobs';
+import type { Context } from '../core/context';
+import { samplePeople, type SamplePeople } from './people';
+import { once } from './starter';
+
+const steps: Record<string, (ctx: Context, people: SamplePeople) => Promise<void>> = {};
+
+/** Jobs that keep the samples lively. */
+export const sampleJobs: Job[] = [];
+
+export const seedSamples = (ctx: Context) =>
+  once(ctx.db, 'samples', async () => {
+    const people = await samplePeople(ctx);
+    for (const [name, step] of Object.entries(steps)) await once(ctx.db, name, () => step(ctx, people));
+  });

@@ -1,0 +1,4 @@
+import { useApp } from '../support/app';
+import { testWrites } from './writes.suite';
+
+testWrites(useApp());
