@@ -1,0 +1,13 @@
+import { notASheet } from '@dodam/domain/refusals/catalogImport';
+import type { Cell } from '@dodam/domain/rules/admin/sheetColumns';
+import { fileTypeFromBuffer } from 'file-type';
+
+export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+/** Judged by content, not by name. The readers are large and seldom used, so they load on demand. */
+export async function readSheet(bytes: Buffer): Promise<Cell[][]> {
+  const type = (await fileTypeFromBuffer(bytes).catch(() => ({ mime: 'unreadable' })))?.mime;
+  if (type === XLSX || type === 'application/zip') return (await import('./workbook')).readWorkbook(bytes);
+  if (type) throw notASheet();
+  return (await import('./text')).readTextSheet(bytes);
+}
