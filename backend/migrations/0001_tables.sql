@@ -207,6 +207,161 @@ CREATE TABLE "ledger" (
 	CONSTRAINT "entry_moves_money" CHECK ("ledger"."amount" > 0 and "ledger"."debit" <> "ledger"."credit")
 );
 --> statement-breakpoint
+CREATE TABLE "deals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"product_id" uuid NOT NULL,
+	"deal_price" integer NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"per_user_limit" integer NOT NULL,
+	"sold" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sku" text,
+	"title" text NOT NULL,
+	"title_en" text,
+	"description" text DEFAULT '' NOT NULL,
+	"description_en" text,
+	"pick_reason" text DEFAULT '' NOT NULL,
+	"pick_reason_en" text,
+	"images" text[] DEFAULT '{}' NOT NULL,
+	"category" text NOT NULL,
+	"price" integer NOT NULL,
+	"curated" boolean DEFAULT true NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"age_min_months" integer,
+	"age_max_months" integer,
+	"from_pregnancy_week" integer,
+	"kc_number" text,
+	"allergens" text[],
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"recall_notice" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "products_sku" UNIQUE("sku"),
+	CONSTRAINT "recalled_is_not_sold" CHECK ("products"."recall_notice" is null or not "products"."active")
+);
+--> statement-breakpoint
+CREATE TABLE "variants" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"product_id" uuid NOT NULL,
+	"place" integer NOT NULL,
+	"label" text,
+	"label_en" text,
+	"extra_price" integer NOT NULL,
+	"stock" integer NOT NULL,
+	"supplied" bigint NOT NULL,
+	"removed" boolean NOT NULL,
+	CONSTRAINT "stock_not_negative" CHECK ("variants"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "deal_reminders" (
+	"user_id" uuid NOT NULL,
+	"deal_id" uuid NOT NULL,
+	CONSTRAINT "reminded_once" PRIMARY KEY("user_id","deal_id")
+);
+--> statement-breakpoint
+CREATE TABLE "product_reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"product_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"stage" text,
+	"rating" integer NOT NULL,
+	"text" text NOT NULL,
+	"photos" text[] NOT NULL,
+	"option_label" text,
+	"option_label_en" text,
+	"hidden" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "restock_alerts" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	CONSTRAINT "alerted_once" PRIMARY KEY("user_id","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_products" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_once" PRIMARY KEY("user_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cart_items" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"variant_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	CONSTRAINT "one_line_per_variant" PRIMARY KEY("user_id","variant_id"),
+	CONSTRAINT "cart_qty_in_range" CHECK ("cart_items"."qty" between 1 and 999)
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"neighborhood_id" text,
+	"product_id" uuid NOT NULL,
+	"variant_id" uuid NOT NULL,
+	"deal_id" uuid,
+	"title" text NOT NULL,
+	"title_en" text,
+	"option_label" text,
+	"option_label_en" text,
+	"image" text,
+	"qty" integer NOT NULL,
+	"unit_price" integer NOT NULL,
+	"list_price" integer NOT NULL,
+	CONSTRAINT "lines_of_order" PRIMARY KEY("order_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"number" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"turn" integer NOT NULL,
+	"status" text NOT NULL,
+	"version" integer NOT NULL,
+	"payment_state" text NOT NULL,
+	"payment_ref" text,
+	"ended_because" text,
+	"from_cart" boolean NOT NULL,
+	"restocked" boolean NOT NULL,
+	"address_snapshot" jsonb NOT NULL,
+	"note" text NOT NULL,
+	"subtotal" integer NOT NULL,
+	"shipping" integer NOT NULL,
+	"total" integer NOT NULL,
+	"carrier" text,
+	"tracking_number" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"hold_ends_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"shipped_at" timestamp (3) with time zone,
+	"delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_number" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "returns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"version" integer NOT NULL,
+	"lines" jsonb NOT NULL,
+	"reason" text NOT NULL,
+	"fault" boolean NOT NULL,
+	"photos" text[] NOT NULL,
+	"amount" integer,
+	"restocked" boolean NOT NULL,
+	"decision_note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "operator_log" ADD CONSTRAINT "operator_log_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "children" ADD CONSTRAINT "children_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -220,6 +375,20 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_neighborhood_id_neighborhoods_id_fk" FOREIGN KEY ("neighborhood_id") REFERENCES "public"."neighborhoods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_charge_id_charges_id_fk" FOREIGN KEY ("charge_id") REFERENCES "public"."charges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "variants" ADD CONSTRAINT "variants_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deal_reminders" ADD CONSTRAINT "deal_reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deal_reminders" ADD CONSTRAINT "deal_reminders_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_reviews" ADD CONSTRAINT "product_reviews_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_reviews" ADD CONSTRAINT "product_reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "restock_alerts" ADD CONSTRAINT "restock_alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "restock_alerts" ADD CONSTRAINT "restock_alerts_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_products" ADD CONSTRAINT "saved_products_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_products" ADD CONSTRAINT "saved_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_items" ADD CONSTRAINT "cart_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "operator_log_by_time" ON "operator_log" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_address" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
@@ -244,4 +413,24 @@ CREATE INDEX "charges_to_check" ON "charges" USING btree ("check_at") WHERE "cha
 CREATE INDEX "refunds_by_subject" ON "refunds" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "refunds_owed" ON "refunds" USING btree ("retry_at") WHERE "refunds"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "ledger_by_subject" ON "ledger" USING btree ("subject_id");--> statement-breakpoint
-CREATE INDEX "ledger_by_time" ON "ledger" USING btree ("created_at");
+CREATE INDEX "ledger_by_time" ON "ledger" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "deals_by_product" ON "deals" USING btree ("product_id","ends_at");--> statement-breakpoint
+CREATE INDEX "deals_by_start" ON "deals" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "deals_by_end" ON "deals" USING btree ("ends_at","id");--> statement-breakpoint
+CREATE INDEX "products_by_time" ON "products" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "products_by_category" ON "products" USING btree ("category","created_at","id") WHERE "products"."active" and "products"."curated";--> statement-breakpoint
+CREATE INDEX "products_by_price" ON "products" USING btree ("price","id");--> statement-breakpoint
+CREATE INDEX "products_by_reviews" ON "products" USING btree ("rating_count","id");--> statement-breakpoint
+CREATE INDEX "products_by_rating" ON "products" USING btree ((rating_sum::float8 / greatest(rating_count, 1)),"rating_count","id");--> statement-breakpoint
+CREATE INDEX "products_by_title" ON "products" USING gin (bigrams(replace(title || coalesce(title_en, ''), ' ', '')));--> statement-breakpoint
+CREATE INDEX "variants_by_product" ON "variants" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "reminders_by_deal" ON "deal_reminders" USING btree ("deal_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_review_per_product" ON "product_reviews" USING btree ("author_id","product_id");--> statement-breakpoint
+CREATE INDEX "product_reviews_by_time" ON "product_reviews" USING btree ("product_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "lines_by_buyer" ON "order_lines" USING btree ("user_id","product_id");--> statement-breakpoint
+CREATE INDEX "lines_by_product" ON "order_lines" USING btree ("product_id","neighborhood_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_by_buyer" ON "orders" USING btree ("user_id","turn");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_pending_order" ON "orders" USING btree ("user_id") WHERE "orders"."status" = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("status","id");--> statement-breakpoint
+CREATE INDEX "returns_by_order" ON "returns" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "returns_by_status" ON "returns" USING btree ("status","created_at","id");

@@ -98,6 +98,12 @@ export const returnTooMany = () =>
     'lines',
   );
 
+export const returnIsOpen = () =>
+  invalidState({
+    en: "Decide this order's open return first.",
+    ko: '이 주문의 반품 요청을 먼저 처리해 주세요.',
+  });
+
 export const reviewNeedsDelivery = () =>
   invalidState({
     en: 'You can review a product once your order has been delivered.',

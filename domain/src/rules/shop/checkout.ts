@@ -31,10 +31,7 @@ interface CheckoutLine extends Choice {
   deal: { id: string; perUserLimit: number; allowance: number } | null;
 }
 
-const choiceKey = (choice: Omit<Choice, 'qty'>): string => `${choice.productId}/${choice.optionId}`;
-
-export const sameItem = (a: Omit<Choice, 'qty'>, b: Omit<Choice, 'qty'>): boolean =>
-  choiceKey(a) === choiceKey(b);
+const choiceKey = (choice: Choice): string => `${choice.productId}/${choice.optionId}`;
 
 /** One line for each product and option, with the quantities added up. */
 export function mergeChoices(choices: readonly Choice[]): Choice[] {
@@ -45,10 +42,6 @@ export function mergeChoices(choices: readonly Choice[]): Choice[] {
   }
   return [...merged.values()];
 }
-
-/** Each list names a product and option once at most. */
-export const sameChoices = (a: readonly Choice[], b: readonly Choice[]): boolean =>
-  a.length === b.length && a.every((one) => b.some((other) => sameItem(one, other) && one.qty === other.qty));
 
 function assertBuyable(lines: readonly CheckoutLine[]): void {
   if (lines.length === 0) throw nothingToOrder();

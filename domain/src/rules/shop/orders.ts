@@ -47,6 +47,9 @@ export interface OrderFacts {
 
 export const hasRecall = (order: OrderFacts): boolean => order.lines.some((line) => line.recallNotice);
 
+export const hasOpenReturn = (order: OrderFacts): boolean =>
+  order.returns.some((asked) => asked.status === 'requested');
+
 const notCharging = (order: OrderFacts) => order.paymentState !== 'processing';
 const holdEnd = (order: OrderFacts) => order.holdEndsAt;
 
@@ -76,7 +79,7 @@ const moves = {
     from: ['shipped', 'delivered'],
     to: 'refunded',
     by: ['operator'],
-    when: (order) => !order.returns.some((asked) => asked.status === 'requested'),
+    when: (order) => !hasOpenReturn(order),
   },
   completeReturn: { from: ['delivered'], to: 'refunded', by: ['system'] },
 } satisfies Record<string, Move<OrderFacts, OrderParty>>;

@@ -69,7 +69,11 @@ export const order = totals.extend({
   shippedAt: instant.nullable(),
   deliveredAt: instant.nullable(),
   lines: z.array(orderLine),
-  timeline: z.array(timelineEntry),
+  timeline: z.array(
+    timelineEntry.extend({
+      amount: z.number().nullable().describe('Paid, or refunded in all, by this step'),
+    }),
+  ),
   refunds: z.array(refund),
   returns: z.array(orderReturn),
 });
