@@ -1,12 +1,13 @@
 import type { Job } from '../batch/jobs';
 import type { Context } from '../core/context';
 import { samplePeople, type SamplePeople } from './people';
+import { sampleDealsJob, seedShop } from './shop/seed';
 import { once } from './starter';
 
-const steps: Record<string, (ctx: Context, people: SamplePeople) => Promise<void>> = {};
+const steps: Record<string, (ctx: Context, people: SamplePeople) => Promise<void>> = { shop: seedShop };
 
 /** Jobs that keep the samples lively. */
-export const sampleJobs: Job[] = [];
+export const sampleJobs: Job[] = [sampleDealsJob];
 
 export const seedSamples = (ctx: Context) =>
   once(ctx.db, 'samples', async () => {
