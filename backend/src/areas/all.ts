@@ -1,8 +1,9 @@
 import { account } from './account';
+import { admin } from './admin';
 import type { Area } from './area';
 import { money } from './money';
 import { shop } from './shop';
 
-export const areas: Area[] = [account, money, shop];
+export const areas: Area[] = [account, money, shop, admin];
 
 export const invariants = areas.flatMap((area) => area.invariants ?? []);

@@ -85,6 +85,10 @@ export const rowProblems = {
     en: `Row ${row} has the same SKU. Rows may share one only when each names a different option.`,
     ko: `${row}행과 상품코드가 같아요. 옵션이 서로 다를 때만 같은 코드를 쓸 수 있어요.`,
   }),
+  firstOptions: {
+    en: 'This product is sold without options. Add its first option in the product editor, since its stock must be counted again.',
+    ko: '옵션 없이 판매 중인 상품이에요. 재고를 다시 세어야 하니 첫 옵션은 상품 편집에서 추가해 주세요.',
+  },
   extraWithoutOption: { en: 'An extra price needs an option.', ko: '추가금액을 쓰려면 옵션이 있어야 해요.' },
   tooManyOptions: (max: number) => ({
     en: `A product can have up to ${max} options.`,

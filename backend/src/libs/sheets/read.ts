@@ -6,8 +6,9 @@ export const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml
 
 /** Judged by content, not by name. The readers are large and seldom used, so they load on demand. */
 export async function readSheet(bytes: Buffer): Promise<Cell[][]> {
-  const type = (await fileTypeFromBuffer(bytes).catch(() => ({ mime: 'unreadable' })))?.mime;
+  const type = (await fileTypeFromBuffer(bytes).catch(() => undefined))?.mime ?? '';
   if (type === XLSX || type === 'application/zip') return (await import('./workbook')).readWorkbook(bytes);
-  if (type) throw notASheet();
+  // Old Excel files and locked ones are CFB. A UTF-16 mark passes for audio, so other guesses are not trusted.
+  if (/^(image|application)\//.test(type)) throw notASheet();
   return (await import('./text')).readTextSheet(bytes);
 }

@@ -8,6 +8,7 @@ import type { ProductRow } from '../../models/shop/catalog';
 import { unendedDealsOf } from '../../repository/shop/deals';
 import { buyersOf } from '../../repository/shop/orders';
 import { findIdBySku, insertProduct, lockProduct, updateProduct } from '../../repository/shop/products';
+import { insertVariants } from '../../repository/shop/stock';
 import { notify } from '../account/inbox';
 import { attachUploads } from '../account/uploads';
 import { anyProduct } from './catalog';
@@ -34,7 +35,7 @@ export const addProduct = (ctx: Context, actor: Actor, { options = [], stock, ..
     await ctx.db.commit(
       insertProduct(product),
       await attachImages(ctx, actor, product.id, product.images),
-      firstVariants(product.id, options, stock),
+      insertVariants(firstVariants(product.id, options, stock)),
     );
     return anyProduct(ctx, product.id);
   });

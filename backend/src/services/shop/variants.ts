@@ -15,7 +15,12 @@ import { editVariant, insertVariants, variantsOf, type VariantEdit } from '../..
 
 type OptionChange = NonNullable<ProductChange['options']>[number];
 
-const newVariant = (id: string, productId: string, place: number, option: OptionChange): VariantRow => ({
+export const newVariant = (
+  id: string,
+  productId: string,
+  place: number,
+  option: OptionChange,
+): VariantRow => ({
   id,
   productId,
   place,
@@ -37,11 +42,11 @@ function assertDistinct(labels: unknown[]): void {
 }
 
 /** Every product has its plain variant, which is sold only while there are no options. */
-export function firstVariants(productId: string, options: OptionChange[], stock = 0): Writes {
+export function firstVariants(productId: string, options: OptionChange[], stock = 0): VariantRow[] {
   assertDistinct(options.map(({ label }) => label));
   const hasOptions = options.length > 0;
   const plain = newVariant(productId, productId, 0, { stock: hasOptions ? 0 : stock });
-  return insertVariants([{ ...plain, removed: hasOptions }, ...newOptions(productId, options)]);
+  return [{ ...plain, removed: hasOptions }, ...newOptions(productId, options)];
 }
 
 function editOf(row: VariantRow, options: OptionChange[], stockChange: number): VariantEdit {

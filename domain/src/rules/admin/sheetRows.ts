@@ -37,7 +37,9 @@ function readWhole(cell: Cell): Reading {
 
 function readText(cell: Cell): Reading {
   if (typeof cell !== 'string' && cell.kind === 'date') return { problem: problems.notText(cell.text) };
-  return textOf(cell).includes('\ufffd') ? { problem: problems.garbled } : { value: textOf(cell) };
+  // Text pasted from a web page has no-break spaces, which would make an option differ from itself.
+  const text = textOf(cell).replaceAll('\u00a0', ' ');
+  return text.includes('\ufffd') ? { problem: problems.garbled } : { value: text };
 }
 
 function readSku(cell: Cell): Reading {
