@@ -1,4 +1,4 @@
-import type { ServiceInfo } from '@dodam/domain/endpoints/system';
+import type { Business, ServiceInfo } from '@dodam/domain/endpoints/system';
 
 export interface Settings {
   /** The demo's stand-ins. Production leaves this out, and none of them exists. */
@@ -8,6 +8,7 @@ export interface Settings {
     moveClock?: (to: Date) => Promise<void>;
     accounts: NonNullable<ServiceInfo['demo']>['accounts'];
   };
+  business?: Business;
   /** Rate limits. */
   limits: boolean;
   corsOrigins: (string | RegExp)[];

@@ -1,6 +1,6 @@
 import type { Processor } from '../../src/libs/payments/port';
 
-type Step = Exclude<keyof Processor, 'methods'>;
+type Step = Exclude<keyof Processor, 'methods' | 'methodPage'>;
 
 /** Stands in for one call. `real` makes the test processor act. */
 export type Script = (real: () => Promise<any>) => Promise<any>;

@@ -7,7 +7,22 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 
 const sampleAccount = z.object({ kind: z.enum(['parent', 'caregiver', 'operator']), contact: z.string() });
 
+/** What Korean law has an online seller show. */
+const business = z.object({
+  name: z.string(),
+  representative: z.string(),
+  registrationNumber: z.string().describe('사업자등록번호'),
+  mailOrderNumber: z.string().describe('통신판매업 신고번호'),
+  address: z.string(),
+  phone: z.string(),
+  email: z.string(),
+  privacyOfficer: z.string(),
+});
+export type Business = z.input<typeof business>;
+
 const serviceInfo = z.object({
+  /** Null in the demo, and until the operator has set it. */
+  business: business.nullable(),
   /** Null in production. `code` is null when codes are random. */
   demo: z
     .object({ code: z.string().nullable(), canMoveClock: z.boolean(), accounts: z.array(sampleAccount) })

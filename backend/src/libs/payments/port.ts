@@ -8,6 +8,8 @@ export type Outcome =
 /** A repeated `key` gives its first outcome and moves no more money. A call that throws may still have acted. */
 export interface Processor {
   methods(userId: string, language: Language): Promise<PaymentMethod[]>;
+  /** Where this person adds a method, so that card numbers never reach us. */
+  methodPage(userId: string, language: Language): Promise<string | null>;
   charge(request: { key: string; userId: string; method: string; amount: number }): Promise<Outcome>;
   lookUp(key: string): Promise<Outcome>;
   /** Makes sure that the key never charges, unless it already has, and answers with how it ended. */

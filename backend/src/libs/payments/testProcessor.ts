@@ -18,6 +18,7 @@ export function testProcessor(db: Db): Processor {
   return {
     methods: async (_userId, language) =>
       METHODS.map((method) => ({ id: method.id, label: method[language] })),
+    methodPage: async () => null,
     charge: ({ key, method, amount }) =>
       enter(key, method === 'test_approve' ? 'approved' : 'declined', amount),
     lookUp: async (key) => outcome(key, (await findBookEntry(db, key))?.status ?? 'unknown'),

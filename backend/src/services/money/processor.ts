@@ -28,6 +28,10 @@ export const paymentMethodsOf = async (ctx: Context, userId: string, language: L
   nextCursor: null,
 });
 
+export const paymentMethodPage = async (ctx: Context, userId: string, language: Language) => ({
+  url: await ctx.ports.processor.methodPage(userId, language),
+});
+
 export async function assertPaymentMethod(ctx: Context, userId: string, method: string): Promise<void> {
   const { items } = await paymentMethodsOf(ctx, userId, 'en');
   if (!items.some(({ id }) => id === method)) throw unknownPaymentMethod();

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { page, pageQuery } from '../../schemas/common';
 import { owedRefund, paymentMethod } from '../../schemas/money/payments';
 import { endpoint } from '../endpoint';
@@ -8,6 +9,14 @@ export const listPaymentMethods = endpoint({
   summary: 'The ways in which I can pay',
   access: 'member',
   answer: page(paymentMethod),
+});
+
+export const openPaymentMethodPage = endpoint({
+  method: 'POST',
+  path: '/me/payment-methods/page',
+  summary: "The processor's own page for adding a card, to show inside the app",
+  access: 'member',
+  answer: z.object({ url: z.string().nullable().describe('Null in the demo, whose cards are fixed') }),
 });
 
 export const listOwedRefunds = endpoint({
