@@ -33,7 +33,7 @@ export default defineConfig(
     },
   },
   { files: ['frontend/**/*.{ts,tsx}'], ignores: tests, extends: [reactHooks.configs.flat.recommended] },
-  { files: ['**/*.cjs', 'frontend/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['**/*.cjs', 'frontend/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: tests,
     plugins: { vitest },

@@ -1,0 +1,1 @@
+export { KeyboardAvoidingView as AboveKeyboard, KeyboardProvider } from 'react-native-keyboard-controller';

@@ -1,0 +1,66 @@
+import type { Endpoint } from '@dodam/domain/endpoints/endpoint';
+import { DAY } from '@dodam/domain/rules/time';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { database } from '@/libs/device/database';
+import { useSession } from '@/libs/stores/session';
+import type { Answer, Input } from './client';
+import { hasCode, isRefusal } from './errors';
+
+const KEEP_FOR = 14 * DAY;
+
+/** Raise this when a kept answer changes shape, so that old copies are dropped. */
+const CACHE_VERSION = 1;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      refetchOnReconnect: 'always',
+      retry: (failures, error) =>
+        failures < 1 && !isRefusal(error) && !hasCode(error, 'timeout', 'signed_out'),
+    },
+    // A change fails at once when offline. It must never wait and then act unasked.
+    mutations: { networkMode: 'always' },
+    hydrate: { queries: { gcTime: Infinity } },
+  },
+});
+
+/** The cache key of one call, or with no input the prefix of all calls to that endpoint. */
+export const keyOf = <E extends Endpoint>(endpoint: E, input?: Input<E>) =>
+  input ? [endpoint.path, input] : [endpoint.path];
+
+/** Fetches again what these endpoints answered: now if it is on screen, else when next shown. */
+export async function refresh(...endpoints: Endpoint[]): Promise<void> {
+  await Promise.all(endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+}
+
+/** Puts an answer where `useApiQuery(endpoint, input)` reads it. */
+export function setAnswer<E extends Endpoint>(endpoint: E, input: Input<E>, answer: Answer<E>): void {
+  const queryKey = keyOf(endpoint, input);
+  // A read that began earlier would overwrite it with older data.
+  void queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData<unknown>(queryKey, answer);
+}
+
+/** Restores the signed-in person's kept answers, and goes on saving them until they sign out. */
+export async function keepCache(): Promise<void> {
+  const { user, lifetime } = useSession.getState();
+  if (!user) return;
+  const setItem = async (key: string, value: string) => {
+    if (!lifetime.signal.aborted) await database.setItem(key, value);
+  };
+  const [stop, restored] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: { ...database, setItem }, retry: removeOldestQuery }),
+    buster: `${CACHE_VERSION}.${user.id}`,
+    maxAge: KEEP_FOR,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.keep === true && Date.now() - state.dataUpdatedAt < KEEP_FOR,
+    },
+  });
+  lifetime.signal.addEventListener('abort', stop);
+  // An unreadable cache has been dropped by now, and the app starts without it.
+  await restored.catch(() => undefined);
+}

@@ -1,0 +1,3 @@
+import { browserStore } from './browserStore';
+
+export const database = browserStore('dodam.data.');

@@ -1,0 +1,3 @@
+import { browserStore } from './browserStore';
+
+export const secrets = browserStore('dodam.secret.');

@@ -1,0 +1,5 @@
+import type { Routes } from '../route';
+
+export type ShopRoutes = Record<never, never>;
+
+export const shopRoutes: Routes<ShopRoutes> = {};
