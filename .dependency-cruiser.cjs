@@ -12,7 +12,7 @@ module.exports = {
     forbid(
       'domain-stands-alone',
       { path: '^domain/' },
-      { pathNot: ['^domain/', packages('zod|unicode-segmenter')] },
+      { pathNot: ['^domain/', packages('zod|unicode-segmenter|htmlparser2')] },
     ),
     forbid('api-without-app', { path: '^backend/' }, { path: '^frontend/' }),
     forbid('app-without-api', { path: '^frontend/' }, { path: '^backend/' }),

@@ -5,7 +5,7 @@ import { catalogRoutes } from '../routes/shop/catalog';
 import { interestRoutes } from '../routes/shop/interests';
 import { shopOperatorRoutes } from '../routes/shop/operator';
 import { orderChargeEnded } from '../services/shop/payment';
-import { mayViewReviewPhoto } from '../services/shop/reviews';
+import { mayViewReviewPhoto, reportedProductReview } from '../services/shop/reviews';
 import type { Area } from './area';
 
 export const shop: Area = {
@@ -15,5 +15,6 @@ export const shop: Area = {
   hooks: {
     chargeEnded: { order: orderChargeEnded },
     mayViewFile: { product_review: mayViewReviewPhoto, return: async (_, actor) => actor.role === 'admin' },
+    reportable: { product_review: reportedProductReview },
   },
 };

@@ -1,3 +1,4 @@
+import type { ReportTarget } from '@dodam/domain/rules/account/reports';
 import type { UploadPurpose } from '@dodam/domain/rules/account/uploads';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Cipher } from '../libs/cipher';
@@ -41,7 +42,22 @@ export interface Context {
  */
 export type ChargeHandler = (ctx: Context, charge: Charge, record: Writes) => Promise<void>;
 
+/** A post, comment or review, as reports see it. */
+export interface ReportedText {
+  authorId: string;
+  title?: string;
+  text: string;
+  images: string[];
+  hidden: boolean;
+  /** A path in the app. */
+  link: string;
+  setHidden(hidden: boolean): Writes;
+}
+
+export type Reportable = (ctx: Context, id: string) => Promise<ReportedText | undefined>;
+
 export interface Hooks {
+  reportable?: Partial<Record<ReportTarget, Reportable>>;
   chargeEnded?: Partial<Record<Charge['subjectType'], ChargeHandler>>;
   /** Who may see a file besides its uploader. */
   mayViewFile?: Partial<

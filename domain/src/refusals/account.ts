@@ -99,3 +99,9 @@ export const notOwnUpload = (field: string) =>
     },
     field,
   );
+
+export const cannotReportSelf = () =>
+  invalidInput({ en: 'You cannot report yourself.', ko: '나 자신은 신고할 수 없어요.' }, 'targetId');
+
+export const cannotSuspendOperator = () =>
+  invalidState({ en: 'An operator cannot be suspended.', ko: '운영자는 정지할 수 없어요.' });

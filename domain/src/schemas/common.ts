@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { cleanText, textLength } from '../rules/text';
-import { groupDigits } from '../rules/won';
-import { REQUIRED, says } from './issues';
+import { atMostCharacters, REQUIRED, says } from './issues';
 
 export const id = z.guid().toLowerCase();
 
@@ -23,8 +22,7 @@ const UNITS_PER_CHARACTER = 16;
 
 /** Typed text that may be empty: cleaned, then measured as a reader would. For requests only. */
 export function optionalText(max: number) {
-  const n = groupDigits(max);
-  const tooLong = says({ en: `Use at most ${n} characters.`, ko: `${n}자 이하로 입력해 주세요.` });
+  const tooLong = says(atMostCharacters(max));
   return z
     .string()
     .refine((value) => value.length <= max * UNITS_PER_CHARACTER, { ...tooLong, abort: true })

@@ -24,6 +24,8 @@ function describeBound(origin: string, bound: number | bigint, upper: boolean): 
   return { en: `Enter ${most} ${n}.`, ko: `${n} ${upper ? '이하로' : '이상으로'} 입력해 주세요.` };
 }
 
+export const atMostCharacters = (max: number) => describeBound('string', max, true);
+
 /** The sentence for a schema's complaint, the same beside a field and in the server's refusal. */
 export function describeIssue(issue: core.$ZodIssue | core.$ZodRawIssue): Localized {
   switch (issue.code) {

@@ -8,15 +8,8 @@ import { packagePath } from '../../core/paths';
 import { findIdBySku } from '../../repository/shop/products';
 import { storeUpload } from '../../services/account/uploads';
 import { addProduct } from '../../services/shop/products';
+import { draw } from '../art';
 import { at } from '../people';
-
-const GROUNDS: Record<string, string> = {
-  sky: '#E5F4FF',
-  butter: '#FFF3D6',
-  mint: '#E6F7EC',
-  blush: '#FFEEF2',
-  lilac: '#F1ECFF',
-};
 
 const sampleProduct = z.object({
   product: productInput.required({ sku: true }),
@@ -41,21 +34,6 @@ export const sampleProducts = () =>
 
 export const idOfSample = (ctx: Context, { product }: SampleProduct) =>
   findIdBySku(ctx.db, product.sku ?? '');
-
-const ART_SIZE = 400;
-const MARGIN = 160;
-
-async function draw(art: string): Promise<Buffer> {
-  const [name, ground = ''] = art.split(':');
-  const background = GROUNDS[ground];
-  const { default: sharp } = await import('sharp');
-  return sharp(packagePath(`backend/assets/sample-art/${name}.svg`))
-    .resize(ART_SIZE)
-    .flatten({ background })
-    .extend({ top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN, background })
-    .png({ compressionLevel: 1 })
-    .toBuffer();
-}
 
 export async function seedCatalog(ctx: Context, operator: Actor): Promise<void> {
   const listedAt = plus(ctx.clock.now(), -60 * DAY);

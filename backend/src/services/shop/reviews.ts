@@ -2,7 +2,7 @@ import { reviewNeedsDelivery } from '@dodam/domain/refusals/shop';
 import type { PageQuery } from '@dodam/domain/schemas/common';
 import type { ProductReviewInput } from '@dodam/domain/schemas/shop/reviews';
 import { inGoodStanding, type Actor } from '../../core/access';
-import type { Context } from '../../core/context';
+import type { Context, Reportable } from '../../core/context';
 import { newId } from '../../core/ids';
 import { mapPage } from '../../core/paging';
 import type { Upload } from '../../models/account/uploads';
@@ -55,3 +55,15 @@ export async function mayViewReviewPhoto(ctx: Context, actor: Actor, { recordId 
   const review = recordId ? await repository.findReview(ctx.db, recordId) : undefined;
   return review !== undefined && (!review.hidden || actor.role === 'admin');
 }
+
+export const reportedProductReview: Reportable = async (ctx, id) => {
+  const review = await repository.findReview(ctx.db, id);
+  return (
+    review && {
+      ...review,
+      images: review.photos,
+      link: `/products/${review.productId}`,
+      setHidden: (hidden) => repository.updateReview(id, { hidden }),
+    }
+  );
+};

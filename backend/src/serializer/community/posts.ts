@@ -1,0 +1,17 @@
+import type { Language } from '@dodam/domain/rules/language';
+import { shorten } from '@dodam/domain/rules/text';
+import type { Author, ShownPost } from '../../repository/community/posts';
+
+const FORMER_MEMBER = { en: 'Former member', ko: '탈퇴한 회원' };
+const EXCERPT_LENGTH = 120;
+
+/** Nothing links a former member's posts and comments to one another. */
+export const signed = <Row extends { authorId: string; author: Author }>(row: Row, language: Language) =>
+  row.author.deletedAt
+    ? { ...row, authorId: null, author: { nickname: FORMER_MEMBER[language], stage: null } }
+    : row;
+
+export const postAnswer = (post: ShownPost, language: Language) => ({
+  ...signed(post, language),
+  excerpt: shorten(post.bodyText, EXCERPT_LENGTH),
+});
