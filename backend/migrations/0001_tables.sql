@@ -169,6 +169,165 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_auth_id" UNIQUE("auth_id")
 );
 --> statement-breakpoint
+CREATE TABLE "booked_children" (
+	"booking_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"claimed" boolean DEFAULT false NOT NULL,
+	"read_version" integer,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "booked_children_pair" PRIMARY KEY("booking_id","child_id")
+);
+--> statement-breakpoint
+CREATE TABLE "booking_problems" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"by" text NOT NULL,
+	"description" text NOT NULL,
+	"resolution" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"settled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"caregiver_id" uuid NOT NULL,
+	"group_id" uuid,
+	"neighborhood_id" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"hourly_rate" integer NOT NULL,
+	"price" integer NOT NULL,
+	"fee" integer NOT NULL,
+	"refunded" integer DEFAULT 0 NOT NULL,
+	"status" text NOT NULL,
+	"end_reason" text,
+	"claimed" boolean DEFAULT false NOT NULL,
+	"payment_method" text NOT NULL,
+	"payment_state" text NOT NULL,
+	"payment_ref" text,
+	"notes" text NOT NULL,
+	"address_id" uuid,
+	"address" jsonb,
+	"problem_open" boolean DEFAULT false NOT NULL,
+	"reviewed" boolean DEFAULT false NOT NULL,
+	"touches" integer DEFAULT 0 NOT NULL,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"parent_read" integer DEFAULT 0 NOT NULL,
+	"caregiver_read" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"started_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"no_show_reported_at" timestamp (3) with time zone,
+	"escalated_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone NOT NULL,
+	"wake_at" timestamp (3) with time zone,
+	CONSTRAINT "booked_time_is_claimed" CHECK ("bookings"."claimed" or "bookings"."status" not in ('accepted', 'in_progress')),
+	CONSTRAINT "refunds_within_price" CHECK ("bookings"."refunded" between 0 and "bookings"."price")
+);
+--> statement-breakpoint
+CREATE TABLE "caregivers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"status" text NOT NULL,
+	"status_reason" text,
+	"bio" text NOT NULL,
+	"hourly_rate" integer NOT NULL,
+	"photo_url" text,
+	"phone" text,
+	"slots" jsonb NOT NULL,
+	"days_off" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"paused" boolean DEFAULT false NOT NULL,
+	"min_age_months" integer DEFAULT 0 NOT NULL,
+	"max_age_months" integer,
+	"max_children" integer,
+	"sealed_legal_name" text NOT NULL,
+	"sealed_account" text NOT NULL,
+	"id_doc_url" text,
+	"cert_urls" jsonb NOT NULL,
+	"id_checked_at" timestamp (3) with time zone,
+	"certificate_checked_at" timestamp (3) with time zone,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"session_count" integer DEFAULT 0 NOT NULL,
+	"recent_answers" integer[] DEFAULT '{}' NOT NULL,
+	"applied_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "saved_caregivers" (
+	"user_id" uuid NOT NULL,
+	"caregiver_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_caregivers_pair" PRIMARY KEY("user_id","caregiver_id")
+);
+--> statement-breakpoint
+CREATE TABLE "earnings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"caregiver_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"price" integer NOT NULL,
+	"fee" integer NOT NULL,
+	"net" integer NOT NULL,
+	"earned_at" timestamp (3) with time zone NOT NULL,
+	"payable_from" timestamp (3) with time zone,
+	"payout_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"caregiver_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"status" text NOT NULL,
+	"period_end" date NOT NULL,
+	"refusals" integer DEFAULT 0 NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payout_is_positive" CHECK ("payouts"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "booking_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "care_log" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"note" text NOT NULL,
+	"photo_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "care_reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"caregiver_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"author_stage" text,
+	"rating" integer NOT NULL,
+	"text" text NOT NULL,
+	"hidden" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_review_per_booking" UNIQUE("booking_id")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"author_id" uuid NOT NULL,
@@ -419,6 +578,25 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_neighborhood_id_neighborhoods_id_fk" FOREIGN KEY ("neighborhood_id") REFERENCES "public"."neighborhoods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booked_children" ADD CONSTRAINT "booked_children_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booked_children" ADD CONSTRAINT "booked_children_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_problems" ADD CONSTRAINT "booking_problems_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_parent_id_users_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_caregiver_id_caregivers_id_fk" FOREIGN KEY ("caregiver_id") REFERENCES "public"."caregivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_neighborhood_id_neighborhoods_id_fk" FOREIGN KEY ("neighborhood_id") REFERENCES "public"."neighborhoods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "caregivers" ADD CONSTRAINT "caregivers_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_caregivers" ADD CONSTRAINT "saved_caregivers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_caregivers" ADD CONSTRAINT "saved_caregivers_caregiver_id_caregivers_id_fk" FOREIGN KEY ("caregiver_id") REFERENCES "public"."caregivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earnings" ADD CONSTRAINT "earnings_caregiver_id_caregivers_id_fk" FOREIGN KEY ("caregiver_id") REFERENCES "public"."caregivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earnings" ADD CONSTRAINT "earnings_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earnings" ADD CONSTRAINT "earnings_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_caregiver_id_caregivers_id_fk" FOREIGN KEY ("caregiver_id") REFERENCES "public"."caregivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_messages" ADD CONSTRAINT "booking_messages_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_messages" ADD CONSTRAINT "booking_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_log" ADD CONSTRAINT "care_log_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_reviews" ADD CONSTRAINT "care_reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_reviews" ADD CONSTRAINT "care_reviews_caregiver_id_caregivers_id_fk" FOREIGN KEY ("caregiver_id") REFERENCES "public"."caregivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_reviews" ADD CONSTRAINT "care_reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_likes" ADD CONSTRAINT "post_likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -462,6 +640,30 @@ CREATE INDEX "uploads_unused" ON "uploads" USING btree ("created_at") WHERE "upl
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "consents_by_user" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
 CREATE INDEX "users_by_neighborhood" ON "users" USING btree ("neighborhood_id");--> statement-breakpoint
+CREATE INDEX "bookings_by_child" ON "booked_children" USING btree ("child_id","end_at");--> statement-breakpoint
+CREATE INDEX "problems_by_booking" ON "booking_problems" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "bookings_by_parent" ON "bookings" USING btree ("parent_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_caregiver" ON "bookings" USING btree ("caregiver_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_start" ON "bookings" USING btree ("start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_status" ON "bookings" USING btree ("status","start_at","id");--> statement-breakpoint
+CREATE INDEX "completed_sessions" ON "bookings" USING btree ("caregiver_id","parent_id","neighborhood_id") WHERE "bookings"."status" = 'completed';--> statement-breakpoint
+CREATE INDEX "bookings_with_problems" ON "bookings" USING btree ("start_at","id") WHERE "bookings"."problem_open";--> statement-breakpoint
+CREATE INDEX "bookings_to_wake" ON "bookings" USING btree ("wake_at") WHERE "bookings"."wake_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_claim_in_group" ON "bookings" USING btree ("group_id") WHERE "bookings"."claimed";--> statement-breakpoint
+CREATE INDEX "caregivers_by_status" ON "caregivers" USING btree ("status","applied_at","id");--> statement-breakpoint
+CREATE INDEX "caregivers_by_application" ON "caregivers" USING btree ("applied_at","id");--> statement-breakpoint
+CREATE INDEX "earnings_by_caregiver" ON "earnings" USING btree ("caregiver_id","earned_at","id");--> statement-breakpoint
+CREATE INDEX "earnings_by_booking" ON "earnings" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "earnings_by_payout" ON "earnings" USING btree ("payout_id");--> statement-breakpoint
+CREATE INDEX "earnings_to_pay" ON "earnings" USING btree ("payable_from") WHERE "earnings"."payout_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "earned_once" ON "earnings" USING btree ("booking_id") WHERE "earnings"."kind" <> 'refund';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_payout_a_week" ON "payouts" USING btree ("caregiver_id","period_end");--> statement-breakpoint
+CREATE INDEX "payouts_by_time" ON "payouts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "payouts_by_status" ON "payouts" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "payouts_to_send" ON "payouts" USING btree ("retry_at") WHERE "payouts"."retry_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_in_order" ON "booking_messages" USING btree ("booking_id","number");--> statement-breakpoint
+CREATE INDEX "care_log_by_booking" ON "care_log" USING btree ("booking_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "care_reviews_by_caregiver" ON "care_reviews" USING btree ("caregiver_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_post" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_author" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "likes_by_user" ON "post_likes" USING btree ("user_id");--> statement-breakpoint

@@ -1,12 +1,14 @@
 import type { Job } from '../batch/jobs';
 import type { Context } from '../core/context';
 import { seedCommunity } from './community/seed';
+import { seedCare } from './care/seed';
 import { samplePeople, type SamplePeople } from './people';
 import { sampleDealsJob, seedShop } from './shop/seed';
 import { once } from './starter';
 
 const steps: Record<string, (ctx: Context, people: SamplePeople) => Promise<void>> = {
   shop: seedShop,
+  care: seedCare,
   community: seedCommunity,
 };
 

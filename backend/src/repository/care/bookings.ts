@@ -1,0 +1,151 @@
+import { activeStatuses } from '@dodam/domain/rules/care/bookingMoves';
+import type { bookingQuery } from '@dodam/domain/schemas/care/bookings';
+import { and, eq, gt, gte, inArray, lt, lte, ne, notInArray, or, sql } from 'drizzle-orm';
+import type { z } from 'zod';
+import { firstRow, onlyRow, prepared, type Db } from '../../core/database/db';
+import { asWrite, insertRows, updateRow } from '../../core/database/writes';
+import { pageOf } from '../../core/paging';
+import { bookedChildren, bookings, type BookingRow } from '../../models/care/bookings';
+
+const active = inArray(bookings.status, activeStatuses);
+const involves = (userId: string) => or(eq(bookings.parentId, userId), eq(bookings.caregiverId, userId));
+
+const bookingById = prepared((db) =>
+  db
+    .select()
+    .from(bookings)
+    .where(eq(bookings.id, sql.placeholder('id')))
+    .prepare('booking'),
+);
+
+export const findBooking = (db: Db, id: string) => firstRow(bookingById(db).execute({ id }));
+
+/** Inside a transaction: makes other changes to the booking wait. */
+export const lockBooking = (db: Db, id: string) =>
+  firstRow(db.select().from(bookings).where(eq(bookings.id, id)).for('no key update'));
+
+export const insertBookings = (rows: BookingRow[], childIds: string[]) => [
+  insertRows(bookings, rows),
+  insertRows(
+    bookedChildren,
+    rows.flatMap(({ id, startAt, endAt }) =>
+      childIds.map((childId) => ({ bookingId: id, childId, startAt, endAt })),
+    ),
+  ),
+];
+
+/** For changes that are no move, and so have no line in the timeline. */
+export const changeBooking = ({ id, version }: BookingRow, changes: Partial<BookingRow>) =>
+  updateRow(bookings, { id, version }, { ...changes, version: version + 1 });
+
+export const claimChildren = (db: Db, bookingId: string, claimed: boolean) =>
+  asWrite(db.update(bookedChildren).set({ claimed }).where(eq(bookedChildren.bookingId, bookingId)));
+
+export const touchBookings = (db: Db, ids: string[]) =>
+  ids.length > 0 &&
+  asWrite(
+    db
+      .update(bookings)
+      .set({ touches: sql`touches + 1` })
+      .where(inArray(bookings.id, ids)),
+  );
+
+export const dueBookings = (db: Db, now: Date, limit: number) =>
+  db.select().from(bookings).where(lte(bookings.wakeAt, now)).orderBy(bookings.wakeAt).limit(limit);
+
+/** A caregiver's bookings that are open, or closed after `since`. */
+export const recentBookingsOf = (db: Db, caregiverId: string, since: Date) =>
+  db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.caregiverId, caregiverId), or(active, gt(bookings.closedAt, since))));
+
+/** Open requests at the same time, for the same caregiver or one of the same children. */
+export const rivalRequests = (db: Db, booking: BookingRow) =>
+  db
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.status, 'requested'),
+        ne(bookings.id, booking.id),
+        lt(bookings.startAt, booking.endAt),
+        gt(bookings.endAt, booking.startAt),
+        or(
+          eq(bookings.caregiverId, booking.caregiverId),
+          sql`parent_id = ${booking.parentId} and exists (
+            select from booked_children theirs join booked_children ours using (child_id)
+            where theirs.booking_id = bookings.id and ours.booking_id = ${booking.id})`,
+        ),
+      ),
+    )
+    .orderBy(bookings.id);
+
+export const isGroupClaimed = async (db: Db, groupId: string) =>
+  (await db.$count(bookings, sql`group_id = ${groupId} and claimed`)) > 0;
+
+const withChild = (childId: string) =>
+  sql`bookings.id in (select booking_id from booked_children where child_id = ${childId})`;
+
+export const activeBookingsOfChild = (db: Db, childId: string) =>
+  db
+    .select()
+    .from(bookings)
+    .where(and(withChild(childId), active));
+
+/** Leaves the rows of open bookings, whose foreign key then keeps the child from being deleted. */
+export const unbookChild = (db: Db, childId: string) =>
+  asWrite(
+    db
+      .delete(bookedChildren)
+      .where(
+        and(
+          eq(bookedChildren.childId, childId),
+          sql`exists (select from bookings where id = booking_id and ${notInArray(bookings.status, [...activeStatuses])})`,
+        ),
+      ),
+  );
+
+export const recordCardRead = (bookingId: string, childId: string, readVersion: number, readAt: Date) =>
+  updateRow(bookedChildren, { bookingId, childId }, { readVersion, readAt });
+
+export type BookingFilter = z.output<typeof bookingQuery> & { userId?: string; problem?: boolean };
+
+export function pageBookings(db: Db, filter: BookingFilter) {
+  const { userId, as, scope, status, from, to, groupId, problem } = filter;
+  const conditions = [
+    userId && (as ? eq(bookings[`${as}Id`], userId) : involves(userId)),
+    scope && (scope === 'active' ? active : sql`not ${active}`),
+    status && eq(bookings.status, status),
+    from && gte(bookings.startAt, from),
+    to && lt(bookings.startAt, to),
+    groupId && eq(bookings.groupId, groupId),
+    problem && sql`${bookings.problemOpen}`,
+  ].map((condition) => condition || undefined);
+  return pageOf<BookingRow>(
+    filter,
+    {
+      by: [bookings.startAt, bookings.id],
+      direction: scope === 'active' ? 'asc' : 'desc',
+      keys: (row) => [row.startAt, row.id],
+    },
+    ({ after, order, limit }) =>
+      db
+        .select()
+        .from(bookings)
+        .where(and(...conditions, after))
+        .orderBy(...order)
+        .limit(limit),
+  );
+}
+
+export const countWaiting = (db: Db, userId: string) =>
+  onlyRow(
+    db
+      .select({
+        unreadMessages: sql<number>`coalesce(sum(message_count - case when parent_id = ${userId} then parent_read else caregiver_read end), 0)::int`,
+        requestsToAnswer: sql<number>`(count(*) filter (where caregiver_id = ${userId} and status = 'requested' and payment_state = 'none'))::int`,
+      })
+      .from(bookings)
+      .where(involves(userId)),
+  );

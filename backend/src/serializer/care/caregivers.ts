@@ -1,0 +1,52 @@
+import { bookingPrice } from '@dodam/domain/rules/care/prices';
+import { shownRebooked } from '@dodam/domain/rules/care/search';
+import type { Span } from '@dodam/domain/rules/care/spans';
+import type { Cipher } from '../../libs/cipher';
+import type { CaregiverRow } from '../../models/care/caregivers';
+import type { Profile } from '../../repository/care/caregivers';
+import type { Listing } from '../../repository/care/search';
+
+type Tallied = Pick<
+  CaregiverRow,
+  'id' | 'ratingSum' | 'ratingCount' | 'recentAnswers' | 'idCheckedAt' | 'certificateCheckedAt'
+>;
+
+const median = (values: number[]) => values.toSorted((a, b) => a - b)[values.length >> 1] ?? null;
+
+const reputation = (row: Tallied) => ({
+  userId: row.id,
+  ratingAvg: row.ratingCount && Math.round((100 * row.ratingSum) / row.ratingCount) / 100,
+  answerMinutes: median(row.recentAnswers),
+  badges: [
+    row.idCheckedAt && { kind: 'id' as const, checkedAt: row.idCheckedAt },
+    row.certificateCheckedAt && { kind: 'certificate' as const, checkedAt: row.certificateCheckedAt },
+  ].filter((badge) => badge !== null),
+});
+
+export const cardAnswer = (listing: Listing, bookable: boolean, wanted?: Span) => ({
+  ...listing,
+  ...reputation(listing),
+  status: 'approved' as const,
+  rebookedNearby: shownRebooked(listing.rebooked),
+  bookable,
+  price: wanted ? bookingPrice(listing.hourlyRate, wanted) : null,
+});
+
+export function accountAnswer(cipher: Cipher, caregiver: CaregiverRow) {
+  const { bank, number } = cipher.open(caregiver.sealedAccount);
+  return { bank, last4: number.replaceAll('-', '').slice(-4) };
+}
+
+export const profileAnswer = (cipher: Cipher, { caregiver, nickname, neighborhood }: Profile) => ({
+  ...caregiver,
+  ...reputation(caregiver),
+  nickname,
+  neighborhood,
+  payoutAccount: accountAnswer(cipher, caregiver),
+});
+
+export const recordAnswer = (cipher: Cipher, profile: Profile) => ({
+  ...profileAnswer(cipher, profile),
+  legalName: cipher.open(profile.caregiver.sealedLegalName),
+  accountHolder: cipher.open(profile.caregiver.sealedAccount).holder,
+});

@@ -1,0 +1,138 @@
+import { cannotBook } from '@dodam/domain/refusals/care';
+import { found } from '@dodam/domain/refusals/common';
+import { daysSpan, freeTimes } from '@dodam/domain/rules/care/availability';
+import {
+  bookingHorizon,
+  hasBookableLength,
+  MAX_BOOKING_MINUTES,
+  timeObstacle,
+} from '@dodam/domain/rules/care/bookingTimes';
+import { caregiverObstacle, childObstacle } from '@dodam/domain/rules/care/matching';
+import { daysAround, nearestTimes, rank } from '@dodam/domain/rules/care/search';
+import { spanMinutes, spanOf, type DateSpan } from '@dodam/domain/rules/care/spans';
+import { isBefore, koreanDate, MINUTE, plus } from '@dodam/domain/rules/time';
+import type { caregiverQuery } from '@dodam/domain/schemas/care/caregivers';
+import type { freeTimesQuery } from '@dodam/domain/schemas/care/times';
+import type { PageQuery } from '@dodam/domain/schemas/common';
+import type { z } from 'zod';
+import { withProfile, type Actor } from '../../core/access';
+import type { Context } from '../../core/context';
+import { decodeCursor, encodeCursor } from '../../core/paging';
+import { deleteSaved, insertSaved, pageSaved } from '../../repository/care/caregivers';
+import { listingsOf, nearbyListings, type Listing } from '../../repository/care/search';
+import { pageCareReviews } from '../../repository/care/sessions';
+import { cardAnswer } from '../../serializer/care/caregivers';
+import { ownChildren, standingObstacle } from './eligibility';
+
+type Query = z.output<typeof caregiverQuery>;
+
+const card = (actor: Actor, listing: Listing, wanted?: DateSpan) =>
+  cardAnswer(listing, !standingObstacle(actor, listing), wanted);
+
+async function candidates(ctx: Context, actor: Actor, query: Query, range?: DateSpan) {
+  return (await nearbyListings(ctx.db, withProfile(actor), range)).filter(
+    (listing) =>
+      !standingObstacle(actor, listing) &&
+      (!query.certified || listing.certificateCheckedAt) &&
+      (!query.saved || listing.saved) &&
+      listing.hourlyRate <= (query.maxRate ?? Infinity),
+  );
+}
+
+/** A neighborhood has few caregivers, so they are ranked here, by the rule in `domain`, and not in SQL. */
+function rankedPage(actor: Actor, listings: Listing[], query: Query, wanted?: DateSpan) {
+  type Place = { rank: number; id: string };
+  const compare = (a: Place, b: Place) => a.rank - b.rank || Number(a.id > b.id) - Number(a.id < b.id);
+  const keys = query.cursor ? decodeCursor(query.cursor, 2) : undefined;
+  const ranked = listings
+    .map((listing) => {
+      const answer = card(actor, listing, wanted);
+      const sameNeighborhood = listing.neighborhood.id === actor.neighborhoodId;
+      return { answer, id: listing.id, rank: rank({ ...answer, sameNeighborhood }, query.sort) };
+    })
+    .filter((place) => !keys || compare(place, { rank: Number(keys[0]), id: String(keys[1]) }) > 0)
+    .sort(compare);
+  const last = ranked.length > query.limit ? ranked[query.limit - 1] : undefined;
+  return {
+    items: ranked.slice(0, query.limit).map(({ answer }) => answer),
+    nextCursor: last ? encodeCursor([last.rank, last.id]) : null,
+    total: listings.length,
+    obstacle: null,
+    nearestTimes: [],
+  };
+}
+
+async function otherTimes(ctx: Context, actor: Actor, query: Query, wanted: DateSpan) {
+  const range = daysAround(wanted);
+  const children = await ownChildren(ctx, actor, query.childIds ?? [], range);
+  return nearestTimes(await candidates(ctx, actor, query, range), children, wanted, ctx.clock.now());
+}
+
+export async function findCaregivers(ctx: Context, actor: Actor, query: Query) {
+  const { startAt, endAt, childIds = [] } = query;
+  if (!startAt || !endAt) return rankedPage(actor, await candidates(ctx, actor, query), query);
+
+  const now = ctx.clock.now();
+  const wanted = { startAt, endAt };
+  if (!hasBookableLength(wanted)) throw cannotBook.bad_length();
+  if (isBefore(bookingHorizon(now), endAt)) throw cannotBook.too_far();
+  // A time that has passed is looked for from now on.
+  const near = isBefore(startAt, now) ? spanOf(now, plus(now, spanMinutes(wanted) * MINUTE)) : wanted;
+  const children = await ownChildren(ctx, actor, childIds, near);
+  const ofChildren = childObstacle(children, wanted);
+  if (ofChildren === 'unborn_child') throw cannotBook.unborn_child();
+
+  const obstacle = timeObstacle(wanted, now) ? ('too_soon' as const) : (ofChildren ?? null);
+  const nearby = obstacle ? [] : await candidates(ctx, actor, query, wanted);
+  const free = nearby.filter((listing) => !caregiverObstacle(listing, children, wanted));
+  return {
+    ...rankedPage(actor, free, query, wanted),
+    obstacle,
+    nearestTimes: free.length > 0 ? [] : await otherTimes(ctx, actor, query, near),
+  };
+}
+
+const visibleListing = async (ctx: Context, actor: Actor, id: string, range?: DateSpan) =>
+  found((await listingsOf(ctx.db, actor, [id], range)).find((listing) => listing.visible));
+
+export const readCaregiver = async (ctx: Context, actor: Actor, id: string) => ({
+  ...card(actor, await visibleListing(ctx, actor, id)),
+  reviews: (await pageCareReviews(ctx.db, id, { limit: 3 })).items,
+});
+
+export async function reviewsOf(ctx: Context, actor: Actor, id: string, query: PageQuery) {
+  await visibleListing(ctx, actor, id);
+  return pageCareReviews(ctx.db, id, query);
+}
+
+export async function freeTimesOf(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  query: z.output<typeof freeTimesQuery>,
+) {
+  const now = ctx.clock.now();
+  const days = daysSpan(query.from ?? koreanDate(now), query.days);
+  const range = spanOf(days.startAt, plus(days.endAt, MAX_BOOKING_MINUTES * MINUTE));
+  const listing = await visibleListing(ctx, actor, id, range);
+  const children = await ownChildren(ctx, actor, query.childIds ?? [], range);
+  const busy = [listing, ...children].flatMap((each) => each.busy);
+  return { free: listing.paused ? [] : freeTimes({ ...listing, busy }, range, now) };
+}
+
+export async function savedBy(ctx: Context, actor: Actor, query: PageQuery) {
+  const page = await pageSaved(ctx.db, actor.id, query);
+  const ids = page.items.map(({ caregiverId }) => caregiverId);
+  const listings = (await listingsOf(ctx.db, actor, ids))
+    .filter((listing) => listing.visible)
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return { ...page, items: listings.map((listing) => card(actor, listing)) };
+}
+
+export async function addSaved(ctx: Context, actor: Actor, caregiverId: string): Promise<void> {
+  await visibleListing(ctx, actor, caregiverId);
+  await ctx.db.commit(insertSaved({ userId: actor.id, caregiverId, createdAt: ctx.clock.now() }));
+}
+
+export const removeSaved = (ctx: Context, actor: Actor, caregiverId: string) =>
+  ctx.db.commit(deleteSaved(ctx.db, actor.id, caregiverId));
