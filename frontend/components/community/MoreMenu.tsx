@@ -1,9 +1,8 @@
 import type { ReportTarget } from '@dodam/domain/rules/account/reports';
 import { useState } from 'react';
-import { RowCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { MenuRow } from '@/components/ui/MenuRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { MenuCard, MenuRow } from '@/components/ui/Menu';
+import { Sheet } from '@/components/ui/Overlay';
 import type { MenuSubject, MoreMenuState } from '@/libs/hooks/community/useMoreMenu';
 import { useCommonText } from '@/libs/i18n/common';
 import { useCommunityText } from '@/libs/i18n/community';
@@ -42,14 +41,14 @@ function OpenMenu({ menu, subject }: { menu: MoreMenuState; subject: MenuSubject
   };
 
   return (
-    <Sheet title={t.more} onClose={menu.close}>
+    <Sheet open title={t.more} onClose={menu.close}>
       {own ? (
-        <RowCard>
+        <MenuCard>
           <MenuRow icon="create-outline" label={common.edit} onPress={closingFor(own.edit)} />
           <MenuRow icon="trash-outline" label={common.delete} onPress={closingFor(own.remove)} danger />
-        </RowCard>
+        </MenuCard>
       ) : (
-        <RowCard>
+        <MenuCard>
           <MenuRow
             icon="flag-outline"
             label={t.report[targetType]}
@@ -70,7 +69,7 @@ function OpenMenu({ menu, subject }: { menu: MoreMenuState; subject: MenuSubject
               danger
             />
           )}
-        </RowCard>
+        </MenuCard>
       )}
     </Sheet>
   );

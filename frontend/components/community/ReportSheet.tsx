@@ -1,10 +1,12 @@
 import { MAX_REASON } from '@dodam/domain/rules/account/reports';
-import { useState } from 'react';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { RadioRows } from '@/components/ui/Choice';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { optionalText, text } from '@dodam/domain/schemas/common';
+import { Controller } from 'react-hook-form';
+import { z } from 'zod';
+import { RadioRows } from '@/components/ui/Choices';
+import { Field } from '@/components/ui/Field';
+import { FormText } from '@/components/ui/Form';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { useApiForm } from '@/libs/hooks/useApiForm';
 import { useCommonText } from '@/libs/i18n/common';
 import { useCommunityText } from '@/libs/i18n/community';
 
@@ -14,34 +16,29 @@ interface Props {
   onClose: () => void;
 }
 
-// The chosen reason goes before the details, in the same field.
-const MAX_DETAILS = MAX_REASON - 50;
+// The two travel as one sentence.
+const MAX_CHOICE = 50;
+const reportForm = z.object({ choice: text(MAX_CHOICE), details: optionalText(MAX_REASON - MAX_CHOICE) });
 
 export function ReportSheet({ title, onSend, onClose }: Props) {
   const t = useCommunityText().menu;
   const { optional } = useCommonText();
-  const [reason, setReason] = useState<string>();
-  const [details, setDetails] = useState('');
-  const [failure, setFailure] = useState<unknown>();
-  const send = () => onSend([reason, details.trim()].filter(Boolean).join(': ')).catch(setFailure);
+  const { control, submit } = useApiForm(reportForm, { choice: '', details: '' });
+  const send = submit(({ choice, details }) => onSend(details.trim() ? `${choice}: ${details}` : choice));
+  const options = Object.values(t.reasons).map((label) => ({ value: label, label }));
 
   return (
-    <Sheet title={title} onClose={onClose} unsaved={details !== ''}>
-      <RadioRows
-        label={t.reason}
-        options={Object.values(t.reasons).map((label) => ({ value: label, label }))}
-        value={reason}
-        onChange={setReason}
+    <FormSheet title={title} control={control} saveLabel={t.send} onSave={send} onClose={onClose}>
+      <Controller
+        control={control}
+        name="choice"
+        render={({ field, fieldState }) => (
+          <Field label={t.reason} error={fieldState.error?.message}>
+            <RadioRows label={t.reason} options={options} value={field.value} onChange={field.onChange} />
+          </Field>
+        )}
       />
-      <TextField
-        label={optional(t.details)}
-        hint={t.anonymous}
-        value={details}
-        onChangeText={setDetails}
-        maxLength={MAX_DETAILS}
-      />
-      <ErrorBanner error={failure} />
-      <Button label={t.send} onPress={send} disabled={!reason} needsNetwork />
-    </Sheet>
+      <FormText control={control} name="details" label={optional(t.details)} hint={t.anonymous} />
+    </FormSheet>
   );
 }
