@@ -17,6 +17,12 @@ const REMARKS: [rating: number, text: string][] = [
   [5, ''],
   [4, 'Good quality. I would wait for a deal next time.'],
   [5, '조카 선물로 하나 더 사려고요.'],
+  [3, '품질은 괜찮은데 우리 아이와는 잘 안 맞았어요.'],
+  [4, ''],
+  [5, '고르느라 밤새 검색하지 않아도 돼서 좋았어요.'],
+  [5, 'Our second time buying this.'],
+  [5, '배송이 빠르고 포장도 꼼꼼했어요.'],
+  [5, ''],
 ];
 
 interface Goods extends SampleProduct {
@@ -76,7 +82,7 @@ export async function seedHistory(ctx: Context, { neighbors, parent }: SamplePeo
     const moment = plus(now, -(8 + 5 * place) * DAY - 97 * place * MINUTE);
     await buy(ctx, family, bought, moment);
     for (const item of bought) {
-      const remark = REMARKS[(rank(item) + goods.indexOf(item)) % REMARKS.length];
+      const remark = REMARKS[(rank(item) + 4 * goods.indexOf(item)) % REMARKS.length];
       const [rating, text] = rank(item) === 0 && item.review ? [5, item.review] : (remark ?? [5, '']);
       await writeReview(at(ctx, plus(moment, 4 * DAY)), family, item.productId, { rating, text, photos: [] });
     }
