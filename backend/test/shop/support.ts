@@ -5,6 +5,9 @@ export const APPROVE = { paymentMethod: 'test_approve' };
 export const DECLINE = { paymentMethod: 'test_decline' };
 export const PARCEL = { carrier: 'Post', trackingNumber: '0012-3456' };
 
+/** For tests whose processor fails on purpose. */
+export const QUIET = { settings: { logLevel: 'error' } };
+
 export const line = (product, qty = 1, option?: number) => ({
   productId: product.id,
   optionId: option === undefined ? undefined : product.options[option].id,

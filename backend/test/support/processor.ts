@@ -3,7 +3,7 @@ import type { Processor } from '../../src/libs/payments/port';
 type Step = Exclude<keyof Processor, 'methods' | 'methodPage'>;
 
 /** Stands in for one call. `real` makes the test processor act. */
-export type Script = (real: () => Promise<any>) => Promise<any>;
+export type Script = (real: () => Promise<any>, request: any) => Promise<any>;
 
 export const decline: Script = async () => ({ status: 'declined' });
 
@@ -30,7 +30,7 @@ export function scriptable(real: Processor) {
   const queues: Record<string, Script[]> = { charge: [], lookUp: [], void: [], refund: [], payOut: [] };
   const steps = Object.keys(queues).map((step) => [
     step,
-    (request) => (queues[step].shift() ?? ((act) => act()))(() => real[step](request)),
+    (request) => (queues[step].shift() ?? ((act) => act()))(() => real[step](request), request),
   ]);
   return {
     ...real,
