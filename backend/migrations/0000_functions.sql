@@ -10,7 +10,7 @@ BEGIN
 END $$;
 --> statement-breakpoint
 -- Trigrams miss two-syllable Korean words, so text search indexes pairs of characters and rechecks with ILIKE.
-CREATE FUNCTION bigrams(content text) RETURNS text[] LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
+CREATE FUNCTION bigrams(content text) RETURNS text[] LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 10000 AS $$
   SELECT coalesce(array_agg(DISTINCT pair), '{}')
   FROM (
     SELECT letter || lead(letter) OVER (ORDER BY place) AS pair

@@ -47,6 +47,15 @@ describe('at once', () => {
     expect(await shop.stockOf(product)).toBe(20);
   });
 
+  test('one key places one order, also when it comes again after the payment', async () => {
+    const [product, buyer] = [await shop.product(), await app.member()];
+    const body = { addressId: buyer.addressId, expectedTotal: 28_000, lines: [line(product)] };
+    const place = async () => (await buyer.ok.post('/orders', body, { 'idempotency-key': 'k' })).id;
+    const ids = await times(10, place);
+    await buyer.ok.post(`/orders/${ids[0]}/pay`, APPROVE);
+    expect([new Set([...ids, await place()]).size, await shop.stockOf(product)]).toEqual([1, 19]);
+  });
+
   test("one person races their own checkouts against a deal's limit", async () => {
     const [product, buyer] = [await shop.product(), await app.member()];
     await shop.dealOn(product, { perUserLimit: 3 });

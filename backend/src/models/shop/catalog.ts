@@ -42,6 +42,9 @@ export const products = pgTable(
     index('products_by_price').on(t.price, t.id),
     index('products_by_reviews').on(t.ratingCount, t.id),
     index('products_by_rating').on(MEAN_RATING, t.ratingCount, t.id),
+    index('products_for_pregnancy')
+      .on(t.fromPregnancyWeek)
+      .where(sql`${t.fromPregnancyWeek} is not null`),
     index('products_by_title').using('gin', TITLE_PAIRS),
     check('recalled_is_not_sold', sql`${t.recallNotice} is null or not ${t.active}`),
   ],

@@ -70,8 +70,10 @@ const SPACING_IGNORED_FROM = 4;
 function titleHas(words: string): SQL | undefined {
   const joined = words.replaceAll(' ', '');
   const pattern = containing(words);
+  // Found apart, or the planner walks the sort's index and works out the pairs of every title.
+  const candidates = sql`array(select id from products where ${TITLE_PAIRS} @> bigrams(${joined}))`;
   return and(
-    joined.length > 1 ? sql`${TITLE_PAIRS} @> bigrams(${joined})` : undefined,
+    joined.length > 1 ? sql`products.id = any(${candidates})` : undefined,
     or(
       sql`title ilike ${pattern} or title_en ilike ${pattern}`,
       joined.length >= SPACING_IGNORED_FROM

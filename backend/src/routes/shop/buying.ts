@@ -16,7 +16,8 @@ export const buyingRoutes = [
   route(cart.buyAgain, ({ ctx, actor, params }) => refillCart(ctx, actor, params.id)),
 
   route(api.quoteOrder, ({ ctx, actor, body }) => quoteFor(ctx, actor, body)),
-  route(api.placeOrder, ({ ctx, actor, body }) => checkOut(ctx, actor, body)),
+  // A repeat reuses the order, so no transaction need hold the stock's lock while the key is stored.
+  route(api.placeOrder, ({ ctx, actor, body }) => checkOut(ctx, actor, body), { resumable: true }),
   route(
     api.payOrder,
     async ({ ctx, actor, params, body }) => {
