@@ -685,6 +685,7 @@ CREATE INDEX "products_by_category" ON "products" USING btree ("category","creat
 CREATE INDEX "products_by_price" ON "products" USING btree ("price","id");--> statement-breakpoint
 CREATE INDEX "products_by_reviews" ON "products" USING btree ("rating_count","id");--> statement-breakpoint
 CREATE INDEX "products_by_rating" ON "products" USING btree ((rating_sum::float8 / greatest(rating_count, 1)),"rating_count","id");--> statement-breakpoint
+CREATE INDEX "products_for_pregnancy" ON "products" USING btree ("from_pregnancy_week") WHERE "products"."from_pregnancy_week" is not null;--> statement-breakpoint
 CREATE INDEX "products_by_title" ON "products" USING gin (bigrams(replace(title || coalesce(title_en, ''), ' ', '')));--> statement-breakpoint
 CREATE INDEX "variants_by_product" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "reminders_by_deal" ON "deal_reminders" USING btree ("deal_id");--> statement-breakpoint

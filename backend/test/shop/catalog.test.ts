@@ -50,6 +50,18 @@ describe('finding', () => {
     for (const [q, found] of Object.entries(expected)) expect(await titles({ q }), q).toEqual(found);
   });
 
+  test.each(['q', 'qz', 'qzx', 'qzxw', '퀴', '퀴즈'])(
+    'a search for %s obeys the filters and the cursor',
+    async (q) => {
+      const add = (name, fields = {}) =>
+        shop.product({ title: `퀴즈 ${name}`, titleEn: 'qzxw', category: `for ${q}`, ...fields });
+      for (const name of 'abc') await add(name);
+      await add('off sale', { active: false });
+      await add('elsewhere', { category: 'other' });
+      expect(await titles({ q, category: `for ${q}` })).toEqual(['퀴즈 c', '퀴즈 b', '퀴즈 a']);
+    },
+  );
+
   test("filters and sorts by today's price, across pages", async () => {
     const category = 'sorted';
     const add = (title, price, fields = {}) => shop.product({ title, price, category, ...fields });

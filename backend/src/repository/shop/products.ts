@@ -75,7 +75,8 @@ function titleHas(words: string): SQL | undefined {
   return and(
     joined.length > 1 ? sql`products.id = any(${candidates})` : undefined,
     or(
-      sql`title ilike ${pattern} or title_en ilike ${pattern}`,
+      sql`title ilike ${pattern}`,
+      sql`title_en ilike ${pattern}`,
       joined.length >= SPACING_IGNORED_FROM
         ? sql`replace(title, ' ', '') ilike ${containing(joined)}`
         : undefined,
