@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRoutes } from './routes/account';
 import type { AdminRoutes } from './routes/admin';
 import type { CareRoutes } from './routes/care';
+import type { CaregiverRoutes } from './routes/caregiver';
 import type { CommunityRoutes } from './routes/community';
 import type { FamilyRoutes } from './routes/family';
 import type { ShopRoutes } from './routes/shop';
@@ -16,6 +17,7 @@ declare global {
     { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
       ShopRoutes &
       CareRoutes &
+      CaregiverRoutes &
       CommunityRoutes &
       FamilyRoutes &
       AdminRoutes

@@ -3,6 +3,7 @@ import type { Route } from '../route';
 import { accountRoutes } from './account';
 import { adminRoutes } from './admin';
 import { careRoutes } from './care';
+import { caregiverRoutes } from './caregiver';
 import { communityRoutes } from './community';
 import { familyRoutes } from './family';
 import { shopRoutes } from './shop';
@@ -11,6 +12,7 @@ export const routes: Record<string, Route> = {
   ...accountRoutes,
   ...shopRoutes,
   ...careRoutes,
+  ...caregiverRoutes,
   ...communityRoutes,
   ...familyRoutes,
   ...adminRoutes,

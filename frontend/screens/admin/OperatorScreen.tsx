@@ -3,6 +3,7 @@ import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { useAudit } from '@/libs/hooks/account/useAudit';
 import { useAccountText } from '@/libs/i18n/account';
+import { CareMenu } from './care/CareMenu';
 
 export default function OperatorScreen() {
   const t = useAccountText();
@@ -10,6 +11,7 @@ export default function OperatorScreen() {
   const problems = audit.data?.problems;
   return (
     <Screen wide title={t.my.operator}>
+      <CareMenu />
       <MenuCard>
         <MenuRow icon="calculator-outline" label={t.audit.run} onPress={() => audit.mutateAsync({})} />
       </MenuCard>

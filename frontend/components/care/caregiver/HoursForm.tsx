@@ -1,0 +1,59 @@
+import type { Slot } from '@dodam/domain/rules/care/availability';
+import { MIN_BOOKING_MINUTES } from '@dodam/domain/rules/care/bookingTimes';
+import { slotMinutes, SLOT_TIMES, WEEKDAYS } from '@dodam/domain/rules/care/weeklyHours';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Select } from '@/components/ui/Select';
+import { useCaregiverText } from '@/libs/i18n/caregiver';
+import { useFormat } from '@/libs/i18n/format';
+import { toggled } from '@/libs/utils/toggled';
+
+const times = SLOT_TIMES.map((time) => ({ value: time, label: time }));
+
+/** One stretch of hours, for any number of weekdays. */
+export function HoursForm({ initialDays, onAdd }: { initialDays: number[]; onAdd: (slots: Slot[]) => void }) {
+  const t = useCaregiverText().hours;
+  const format = useFormat();
+  const [days, setDays] = useState(initialDays);
+  const [start, setStart] = useState('09:00');
+  const [end, setEnd] = useState('18:00');
+  const [tried, setTried] = useState(false);
+  const tooShort = slotMinutes({ start, end }) < MIN_BOOKING_MINUTES;
+
+  function add() {
+    setTried(true);
+    if (days.length > 0 && !tooShort) onAdd(days.map((weekday) => ({ weekday, start, end })));
+  }
+
+  return (
+    <Stack>
+      <Field label={t.days} error={tried && days.length === 0 ? t.daysMissing : undefined}>
+        <ChipRow label={t.days}>
+          {WEEKDAYS.map((day) => (
+            <Chip
+              key={day}
+              multiple
+              label={format.weekdayName(day)}
+              selected={days.includes(day)}
+              onPress={() => setDays(toggled(days, day))}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <Field label={t.title} hideLabel hint={t.overnight} error={tooShort ? t.tooShort : undefined}>
+        <Row gap="md">
+          <Stack grow>
+            <Select label={t.from} options={times.slice(0, -1)} value={start} onChange={setStart} />
+          </Stack>
+          <Stack grow>
+            <Select label={t.until} options={times.slice(1)} value={end} onChange={setEnd} />
+          </Stack>
+        </Row>
+      </Field>
+      <Button label={t.confirm} onPress={add} />
+    </Stack>
+  );
+}

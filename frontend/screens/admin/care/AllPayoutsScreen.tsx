@@ -1,0 +1,68 @@
+import { payoutMoves, payoutStatuses, type PayoutStatus } from '@dodam/domain/rules/care/payouts';
+import { useState } from 'react';
+import { StatusFilter } from '@/components/admin/care/StatusFilter';
+import { PayBadge, PayoutTime } from '@/components/care/caregiver/EarningRows';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { EndlessList } from '@/components/ui/EndlessList';
+import { Row } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { keyOf } from '@/libs/api/queryClient';
+import { useAllPayouts, useRetryPayout } from '@/libs/hooks/care/caregiver/useOperatorCare';
+import { useCareAdminText } from '@/libs/i18n/careAdmin';
+import { useEarningsText } from '@/libs/i18n/earnings';
+import { useFormat } from '@/libs/i18n/format';
+
+export default function AllPayoutsScreen() {
+  const t = useCareAdminText();
+  const words = useEarningsText();
+  const format = useFormat();
+  const [status, setStatus] = useState<PayoutStatus>();
+  const retry = useRetryPayout();
+  return (
+    <Screen wide title={t.payouts} scroll={false}>
+      <EndlessList
+        query={useAllPayouts(status)}
+        header={
+          <StatusFilter
+            statuses={[undefined, ...payoutStatuses]}
+            value={status}
+            nameOf={(one) => words.statuses[one]}
+            onChange={setStatus}
+          />
+        }
+        keyOf={({ id }) => id}
+        renderItem={(one) => (
+          <Card gap="xs">
+            <Row>
+              <Text grow variant="subheading">
+                {one.nickname}
+              </Text>
+              <Text weight="bold">{format.won(one.amount)}</Text>
+              <PayBadge status={one.status} />
+            </Row>
+            <Text
+              variant="small"
+              color="muted"
+            >{`${words.weekTo(format.date(one.periodEnd))} · ${t.attempts(one.attempts)}`}</Text>
+            <PayoutTime payout={one} />
+            {payoutMoves.retry.from.includes(one.status) && (
+              <Button
+                key={one.id}
+                small
+                needsNetwork
+                variant="secondary"
+                label={t.retry}
+                spoken={`${t.retry}: ${one.nickname}`}
+                onPress={() => retry.mutateAsync({ params: { id: one.id } })}
+              />
+            )}
+          </Card>
+        )}
+        empty={<EmptyState icon="wallet-outline" title={t.noPayouts} />}
+      />
+    </Screen>
+  );
+}

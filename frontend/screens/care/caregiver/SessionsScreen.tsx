@@ -1,0 +1,22 @@
+import { EarningList } from '@/components/care/caregiver/EarningRows';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { EndlessList } from '@/components/ui/EndlessList';
+import { Screen } from '@/components/ui/Screen';
+import { keyOf } from '@/libs/api/queryClient';
+import { useEarningLines } from '@/libs/hooks/care/caregiver/useEarnings';
+import { useEarningsText } from '@/libs/i18n/earnings';
+import { openLink } from '@/libs/stores/link';
+
+export default function SessionsScreen({ navigation }: ScreenProps<'EarningsSessions'>) {
+  const t = useEarningsText();
+  return (
+    <Screen title={t.sessions} scroll={false}>
+      <EndlessList
+        query={useEarningLines()}
+        keyOf={({ id }) => id}
+        renderItem={(line) => <EarningList lines={[line]} onOpen={(id) => openLink(`/bookings/${id}`)} />}
+        empty={<EmptyState icon="wallet-outline" title={t.noSessions} />}
+      />
+    </Screen>
+  );
+}
