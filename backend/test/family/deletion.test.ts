@@ -1,0 +1,130 @@
+import { DAY } from '@dodam/domain/rules/time';
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { line, useShop } from '../shop/support';
+import { HOME, useApp } from '../support/app';
+import { fail } from '../support/processor';
+import { approvedCaregiver, askForCare, tablesHolding } from './support';
+
+const app = useApp({ settings: { logLevel: 'silent' } });
+const shop = useShop(app);
+const kinds = async (person) => (await person.ok.get('/me/deletion')).blockers.map(({ kind }) => kind);
+const post = (person, fields = {}) =>
+  person.ok.post('/posts', {
+    title: 'Clinic',
+    bodyHtml: '<p>Open?</p>',
+    images: [],
+    stageTag: 'toddler',
+    ...fields,
+  });
+const fileOf = (url: string) => app.ctx.ports.files.get(url.split('/').at(-1)!);
+
+test('what is unfinished or owed blocks it, and the refusal lists it', async () => {
+  const [parent, caregiver] = [await app.member(), await approvedCaregiver(app)];
+  const child = await parent.ok.post('/me/children', { birthDate: '2025-11-01' });
+  const order = await shop.paid(parent, [line(await shop.product())]);
+  const booking = await askForCare(app, parent, caregiver, child.id);
+  expect((await parent.delete('/me')).body).toMatchObject({
+    code: 'deletion_blocked',
+    detail: expect.stringMatching(/an order.*a booking/),
+    blockers: [{ link: `/orders/${order.id}` }, { link: `/bookings/${booking.id}` }],
+  });
+
+  app.processor.next('refund', fail);
+  await parent.ok.post(`/orders/${order.id}/cancel`);
+  expect(await kinds(parent)).toEqual(['booking', 'refund']);
+  await caregiver.ok.post(`/bookings/${booking.id}/accept`);
+  app.clock.set(booking.startAt);
+  await caregiver.ok.post(`/bookings/${booking.id}/start`);
+  await caregiver.ok.post(`/bookings/${booking.id}/complete`);
+  await app.runDue();
+  expect([await kinds(parent), await kinds(caregiver)]).toEqual([[], ['earnings']]);
+  app.clock.advance(8 * DAY);
+  await app.runDue();
+  expect(await kinds(caregiver)).toEqual([]);
+});
+
+test('afterwards nothing of the family remains outside the order records, which go after five years', async () => {
+  const [parent, caregiver] = [await app.member({ nickname: 'SECRETnick' }), await approvedCaregiver(app)];
+  const home = { ...HOME, recipient: 'KEPTname', line1: 'KEPTstreet' };
+  await parent.ok.put(`/me/addresses/${parent.addressId}`, home, { 'idempotency-key': 'k' });
+  await parent.ok.post('/devices', { token: 'SECRETtoken', platform: 'ios' });
+  const child = await parent.ok.post('/me/children', { name: 'SECRETchild', birthDate: '2025-11-03' });
+  await parent.ok.put(`/me/children/${child.id}/care-card`, { allergens: ['egg'], acceptHealthNotes: true });
+  await shop.delivered(parent, [line(await shop.product())]);
+  const photo = await parent.upload('post');
+  const written = await post(parent, { images: [photo] });
+  const { id, startAt } = await askForCare(app, parent, caregiver, child.id, { notes: 'SECRETnote' });
+  await caregiver.ok.post(`/bookings/${id}/accept`);
+  await caregiver.ok.post(`/bookings/${id}/messages`, { body: 'How is SECRETchild?' });
+  app.clock.set(startAt);
+  await caregiver.ok.post(`/bookings/${id}/start`);
+  const logPhoto = await caregiver.upload('care_log');
+  await caregiver.ok.post(`/bookings/${id}/log`, {
+    kind: 'play',
+    note: 'SECRETchild played',
+    photoUrl: logPhoto,
+  });
+  await caregiver.ok.post(`/bookings/${id}/complete`);
+
+  const exported = await parent.ok.get('/me/export');
+  expect(exported).toMatchObject({
+    children: [{ name: 'SECRETchild', careCard: { allergens: ['egg'] } }],
+    careLog: [{ kind: 'play' }],
+  });
+  expect(JSON.stringify(await caregiver.ok.get('/me/export'))).not.toMatch(/KEPT|SECRETnote|sealed/);
+
+  expect((await parent.ok.delete('/me')).deletedAt).toBe(app.clock.now().toISOString());
+  expect((await parent.get('/me')).status).toBe(401);
+  expect((await app.guest.post('/auth/refresh', { refreshToken: parent.refreshToken })).status).toBe(401);
+  for (const secret of ['SECRET', parent.contact, child.id, '2025-11-03'])
+    expect(await tablesHolding(app, secret), secret).toEqual([]);
+  expect(await tablesHolding(app, 'KEPT')).toEqual(['orders']);
+  expect([await fileOf(photo), await fileOf(logPhoto)]).toEqual([undefined, undefined]);
+  expect(await caregiver.ok.get(`/posts/${written.id}`)).toMatchObject({
+    author: { nickname: 'Former member' },
+    images: [],
+  });
+  expect(await caregiver.ok.get(`/bookings/${id}`)).toMatchObject({
+    status: 'completed',
+    address: null,
+    parentPhone: null,
+    children: [],
+  });
+  expect((await app.signIn(parent.contact)).id).not.toBe(parent.id);
+  await app.expectCleanBooks();
+
+  app.clock.advance(8 * DAY);
+  await app.runDue();
+  await caregiver.ok.delete('/me');
+  const legalName = async () =>
+    app.ctx.cipher.open(
+      (await app.db.rows(sql`select sealed_legal_name as name from caregivers where id = ${caregiver.id}`))[0]
+        .name,
+    );
+  expect(await legalName()).toBe('Kim Legalname');
+  expect((await (await app.member()).get(`/caregivers/${caregiver.id}`)).status).toBe(404);
+
+  app.clock.advance(5 * 366 * DAY);
+  await app.runDue();
+  expect([await tablesHolding(app, 'KEPT'), await legalName()]).toEqual([[], '']);
+  await app.expectCleanBooks();
+});
+
+test('a person may take what they wrote with them', async () => {
+  const [leaver, other] = [await app.member(), await app.member()];
+  const [own, others] = [await post(leaver), await post(other)];
+  await leaver.ok.post(`/posts/${others.id}/comments`, { body: 'Yes' });
+  await leaver.ok.put(`/posts/${others.id}/like`);
+  await leaver.ok.delete('/me?removePosts=true');
+  expect((await other.get(`/posts/${own.id}`)).status).toBe(404);
+  expect(await other.ok.get(`/posts/${others.id}`)).toMatchObject({ commentCount: 0, likeCount: 0 });
+});
+
+test('signing up again does not lift a suspension', async () => {
+  const person = await app.member();
+  await app.db.rows(sql`update users set suspended_at = created_at where id = ${person.id}`);
+  await person.ok.delete('/me');
+  expect(await tablesHolding(app, person.contact)).toEqual([]);
+  expect((await (await app.signIn(person.contact)).ok.get('/me')).suspended).toBe(true);
+});
