@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { useFreshMe } from '@/libs/hooks/account/useProfile';
+import { askForPush, usePushPermission } from '@/libs/hooks/family/usePush';
 import { useMe } from '@/libs/hooks/useMe';
 import { useCommonText } from '@/libs/i18n/common';
 import { usePendingLink } from '@/libs/stores/link';
@@ -25,6 +26,9 @@ const screens = Object.entries(routes).map(([name, route]) => ({
   component: lazyScreen(route.load),
 }));
 
+// On these screens a person is waiting to hear something, so the question about notifications makes sense.
+const AWAITS_NEWS = /^(orders\/|bookings|caregiver$|inbox)/;
+
 export function AppNavigator() {
   const { role } = useMe();
   const { appName } = useCommonText();
@@ -32,7 +36,13 @@ export function AppNavigator() {
   const [ready, setReady] = useState(false);
   const links = useMemo(() => linksFor(role), [role]);
   const link = usePendingLink((pending) => pending.link);
+  const push = usePushPermission();
   useFreshMe();
+
+  function askWhenItMatters() {
+    const path = routes[container.getCurrentRoute()?.name ?? '']?.path ?? '';
+    if (push === 'undetermined' && AWAITS_NEWS.test(path)) void askForPush();
+  }
 
   useEffect(() => {
     if (!ready || !link) return;
@@ -47,6 +57,7 @@ export function AppNavigator() {
       theme={theme}
       linking={links.options}
       documentTitle={{ formatter: () => appName }}
+      onStateChange={askWhenItMatters}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

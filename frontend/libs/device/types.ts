@@ -28,3 +28,5 @@ export interface DateTimeInputProps {
   minuteStep?: 1 | 5 | 10 | 15 | 30;
   language: string;
 }
+
+export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';

@@ -13,8 +13,12 @@ import { errorSentence, isRefusal } from '@/libs/api/errors';
 import { currentLanguage } from '@/libs/stores/settings';
 
 const resolverFor =
-  <Values extends FieldValues>(schema: z.ZodType<unknown, Values>): Resolver<Values> =>
-  (values, _context, options) => {
+  <Values extends FieldValues>(
+    schema: z.ZodType<unknown, Values>,
+    tidy?: (typed: Values) => Values,
+  ): Resolver<Values> =>
+  (typed, _context, options) => {
+    const values = tidy?.(typed) ?? typed;
     const issues = schema.safeParse(values, { reportInput: true }).error?.issues;
     // The values stay as typed, which is the wire's form. The server cleans them with the same schema.
     if (!issues) return { values, errors: {} };
@@ -32,8 +36,10 @@ const resolverFor =
 export function useApiForm<Values extends FieldValues>(
   schema: z.ZodType<unknown, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
+  /** Turns what was typed into what is checked and sent. */
+  tidy?: NoInfer<(typed: Values) => Values>,
 ) {
-  const form = useForm<Values>({ resolver: resolverFor(schema), defaultValues });
+  const form = useForm<Values>({ resolver: resolverFor(schema, tidy), defaultValues });
 
   function showFailure(error: unknown) {
     const placed = (isRefusal(error) ? (error.problem?.errors ?? []) : []).filter(

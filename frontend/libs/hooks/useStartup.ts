@@ -7,6 +7,7 @@ import { send } from '@/libs/api/http';
 import { keepCache, queryClient } from '@/libs/api/queryClient';
 import { watchLinks } from '@/libs/device/links';
 import { watchNetwork } from '@/libs/device/network';
+import { watchNotificationTaps } from '@/libs/device/notifications';
 import { isOnline, useConnection } from '@/libs/stores/connection';
 import { openLink } from '@/libs/stores/link';
 import { restoreSession, useSession } from '@/libs/stores/session';
@@ -46,6 +47,7 @@ export function useStartup(): boolean {
   const language = useLanguage();
   useConnectionWatch();
   useEffect(() => watchLinks(openLink), []);
+  useEffect(() => watchNotificationTaps(openLink), []);
 
   useEffect(() => {
     void Promise.allSettled([useSettings.persist.rehydrate(), restoreSession().then(keepCache)]).then(() =>

@@ -1,61 +1,101 @@
+import { useState } from 'react';
+import { ChildSheet } from '@/components/account/ChildForm';
 import { ClockRow } from '@/components/account/ClockRow';
-import { LanguageRow } from '@/components/account/LanguageRow';
-import { Avatar } from '@/components/ui/Avatar';
-import { Row, Stack } from '@/components/ui/Layout';
+import { ChildTiles } from '@/components/family/ChildTiles';
+import { ComingUpCard } from '@/components/family/ComingUpCard';
+import { ProfileHead } from '@/components/family/ProfileHead';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
+import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useChildren, useSaveChild } from '@/libs/hooks/account/useChildren';
 import { useInboxBell } from '@/libs/hooks/account/useInbox';
 import { advanceClock } from '@/libs/hooks/account/useMoveClock';
-import { signMeOut, useDemo } from '@/libs/hooks/account/useSignIn';
+import { useFreshMe } from '@/libs/hooks/account/useProfile';
+import { useDemo } from '@/libs/hooks/account/useSignIn';
+import { useComingUp } from '@/libs/hooks/family/useAccount';
+import { useStageSuggestion } from '@/libs/hooks/family/useHousehold';
 import { useMe } from '@/libs/hooks/useMe';
 import { useAccountText } from '@/libs/i18n/account';
 import { useCommonText } from '@/libs/i18n/common';
-import { useFormat } from '@/libs/i18n/format';
-import { confirm } from '@/libs/stores/dialog';
+import { useFamilyText } from '@/libs/i18n/family';
 import { openLink } from '@/libs/stores/link';
 
-export default function MyScreen() {
-  const { my: t } = useAccountText();
+export default function MyScreen({ navigation }: ScreenProps<'Tabs'>) {
+  const { my } = useAccountText();
+  const t = useFamilyText();
   const common = useCommonText();
-  const format = useFormat();
   const me = useMe();
   const demo = useDemo();
-
-  async function signOut() {
-    if (await confirm({ title: t.signOutQuestion, message: t.signOutNote, action: t.signOut }))
-      await signMeOut();
-  }
+  const children = useChildren();
+  const saveChild = useSaveChild();
+  const comingUp = useComingUp();
+  const suggestion = useStageSuggestion(children.data?.items);
+  const [adding, setAdding] = useState(false);
+  useFreshMe();
 
   return (
-    <Screen title={common.tabs.my} actions={[useInboxBell()]}>
-      <Row gap="md">
-        <Avatar name={me.nickname} size={64} />
-        <Stack gap="none" grow>
-          <Text variant="title">{me.nickname}</Text>
-          <Text variant="small" color="muted">
-            {me.neighborhood && format.neighborhood(me.neighborhood)} · {me.stage && common.stages[me.stage]}
-          </Text>
-        </Stack>
-      </Row>
+    <Screen
+      title={common.tabs.my}
+      savedAt={comingUp.dataUpdatedAt}
+      actions={[
+        useInboxBell(),
+        { icon: 'settings-outline', label: t.settings.title, onPress: () => navigation.navigate('Settings') },
+      ]}
+    >
+      <ProfileHead user={me} onPress={() => navigation.navigate('Profile')} />
+      {me.suspended && <Banner tone="warning">{t.suspended}</Banner>}
+      <QueryView query={children} skeleton={<Skeleton height={74} />}>
+        {({ items }) => (
+          <ChildTiles
+            family={items}
+            onOpen={(id) => navigation.navigate('Child', { id })}
+            onAdd={() => setAdding(true)}
+          />
+        )}
+      </QueryView>
+      {suggestion && (
+        <Banner
+          tone="brand"
+          icon="sparkles"
+          action={
+            <Row gap="xl" wrap>
+              <Button needsNetwork variant="link" label={t.suggestion.accept} onPress={suggestion.accept} />
+              <Button variant="link" label={t.suggestion.decline} onPress={suggestion.decline} />
+            </Row>
+          }
+        >
+          {t.suggestion.question(common.stages[suggestion.stage])}
+        </Banner>
+      )}
+      {comingUp.data && <ComingUpCard {...comingUp.data} onOpen={openLink} />}
       <MenuCard>
-        <MenuRow icon="receipt-outline" label={t.orders} onPress={() => openLink('/orders')} />
-        <MenuRow icon="calendar-outline" label={t.bookings} onPress={() => openLink('/bookings')} />
-        <MenuRow icon="heart-outline" label={t.saved} onPress={() => openLink('/saved')} />
+        <MenuRow icon="receipt-outline" label={my.orders} onPress={() => openLink('/orders')} />
+        <MenuRow icon="calendar-outline" label={my.bookings} onPress={() => openLink('/bookings')} />
+        <MenuRow icon="heart-outline" label={my.saved} onPress={() => openLink('/saved')} />
+        <MenuRow
+          icon="location-outline"
+          label={t.addresses}
+          onPress={() => navigation.navigate('Addresses')}
+        />
         <MenuRow
           icon="sparkles-outline"
-          label={me.role === 'caregiver' ? t.caregiving : t.earn}
+          label={me.role === 'caregiver' ? my.caregiving : my.earn}
           onPress={() => openLink('/caregiver')}
         />
         {me.role === 'admin' && (
-          <MenuRow icon="briefcase-outline" label={t.operator} onPress={() => openLink('/admin')} />
+          <MenuRow
+            icon="briefcase-outline"
+            label={my.operator}
+            onPress={() => navigation.navigate('Operator')}
+          />
         )}
-      </MenuCard>
-      <MenuCard>
-        <LanguageRow />
         {demo?.canMoveClock && <ClockRow onAdvance={advanceClock} />}
-        <MenuRow icon="log-out-outline" label={t.signOut} onPress={signOut} />
       </MenuCard>
+      {adding && <ChildSheet onSave={saveChild} onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { ChildFields, useChildForm } from '@/components/account/ChildForm';
 import { NeighborhoodPicker } from '@/components/account/NeighborhoodPicker';
 import { StagePicker } from '@/components/account/StagePicker';
+import { PolicyLinks } from '@/components/family/Policy';
 import { Button } from '@/components/ui/Button';
 import { FormCheckbox, FormError, FormText } from '@/components/ui/Form';
 import { StepIndicator } from '@/components/ui/Progress';
@@ -12,6 +13,7 @@ import type { ChildValues } from '@/libs/hooks/account/useChildren';
 import { useNeighborhoodSearch } from '@/libs/hooks/account/useNeighborhoodSearch';
 import { useSetup } from '@/libs/hooks/account/useSetup';
 import { signMeOut } from '@/libs/hooks/account/useSignIn';
+import { useBusiness } from '@/libs/hooks/family/useAccount';
 import { useAccountText } from '@/libs/i18n/account';
 import { useCommonText } from '@/libs/i18n/common';
 
@@ -23,6 +25,7 @@ export default function ProfileSetupScreen() {
   const { form, finish } = useSetup();
   const { control } = form;
   const childForm = useChildForm();
+  const business = useBusiness();
   const search = useNeighborhoodSearch();
   const [stage, neighborhoodId] = useWatch({ control, name: ['stage', 'neighborhoodId'] });
 
@@ -47,6 +50,7 @@ export default function ProfileSetupScreen() {
           <StagePicker value={stage} onChange={(picked) => form.setValue('stage', picked)} />
           <FormCheckbox control={control} name="acceptTerms" label={t.acceptTerms} />
           <FormCheckbox control={control} name="acceptMarketing" label={t.acceptMarketing} />
+          <PolicyLinks business={business} />
         </>
       ),
       footer: <Button label={common.next} onPress={form.submit(() => setStep(1))} />,
