@@ -65,14 +65,14 @@ module.exports = {
     ),
 
     forbid('screens-below-navigation', { path: app('screens') }, { path: app('navigation'), ...atRunTime }),
-    forbid('screens-fetch-through-hooks', { path: app('screens') }, { path: '^frontend/libs/api/client' }),
+    forbid('screens-fetch-through-hooks', { path: app('screens') }, { path: '^frontend/libs/api/(client|http)' }),
     forbid(
       'components-neither-fetch-nor-navigate',
       { path: app('components') },
       {
         path: [
           app('screens|navigation'),
-          '^frontend/libs/api/client',
+          '^frontend/libs/api/(client|http)',
           packages('@react-navigation|@tanstack'),
         ],
         ...atRunTime,
@@ -88,7 +88,7 @@ module.exports = {
       { path: app('libs/(api|stores|device)') },
       { path: app('libs/hooks|components'), ...atRunTime },
     ),
-    forbid('one-client', { pathNot: '^frontend/libs/api/client' }, { path: packages('axios') }),
+    forbid('one-client', { pathNot: '^frontend/libs/api/(client|http)' }, { path: packages('axios') }),
     forbid(
       'device-modules-stay-in-device',
       { pathNot: app('libs/device') },
@@ -102,7 +102,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: ['^(domain|backend|frontend)/(dist|test|\\.expo)/', '^frontend/[^/]+\\.js$'] },
+    exclude: { path: ['^(domain|backend|frontend)/(dist|test|\\.expo)/', '^frontend/.*\\.js$'] },
     tsPreCompilationDeps: true,
     tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: {
