@@ -4,6 +4,7 @@ import { sumOf, totalsOf } from './prices';
 
 export const MAX_QTY = 999;
 export const MAX_CART_LINES = 100;
+export const MAX_DELIVERY_NOTE = 100;
 
 export const lineProblems = ['unavailable', 'option_removed', 'out_of_stock', 'not_enough_stock'] as const;
 export type LineProblem = (typeof lineProblems)[number];

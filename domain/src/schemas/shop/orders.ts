@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_CART_LINES } from '../../rules/shop/checkout';
+import { MAX_CART_LINES, MAX_DELIVERY_NOTE } from '../../rules/shop/checkout';
 import { orderEndings, orderStatuses, paymentStates } from '../../rules/shop/orders';
 import { MAX_RETURN_PHOTOS, returnStatuses } from '../../rules/shop/returns';
 import { addressSnapshot } from '../account/addresses';
@@ -10,7 +10,7 @@ import { lineBase, qty, selection, totals } from './cart';
 export const orderInput = selection.safeExtend({
   addressId: id,
   expectedTotal: z.int().min(0).describe('The total that the person saw'),
-  note: optionalText(100).default('').describe('For the courier'),
+  note: optionalText(MAX_DELIVERY_NOTE).default('').describe('For the courier'),
 });
 export type OrderInput = z.output<typeof orderInput>;
 

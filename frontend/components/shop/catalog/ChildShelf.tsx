@@ -1,0 +1,50 @@
+import type { Product, Shelf } from '@dodam/domain/schemas/shop/products';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useCommonText } from '@/libs/i18n/common';
+import { useFormat } from '@/libs/i18n/format';
+import { useShopText } from '@/libs/i18n/shop/browsing';
+import { gutter, space } from '@/styles/theme';
+import { ProductCard, useCardWidth } from './ProductCard';
+
+interface Props {
+  shelf: Shelf;
+  onOpen: (product: Product) => void;
+  onSeeAll: () => void;
+}
+
+export function ChildShelf({ shelf: { childName, reason, products }, onOpen, onSeeAll }: Props) {
+  const { shelf: t } = useShopText();
+  const { seeAll } = useCommonText();
+  const format = useFormat();
+  // A little of the third card shows, which says that the row scrolls.
+  const width = useCardWidth() - space.lg;
+  const age = reason.kind === 'age' ? format.months(reason.months) : t.week(reason.week);
+  const title = t.title(format.childName({ name: childName }), age);
+  return (
+    <Section large title={title} action={{ label: seeAll, spoken: `${seeAll}: ${title}`, onPress: onSeeAll }}>
+      <Text variant="small" color="muted" style={styles.why}>
+        {reason.kind === 'age' ? t.whyAge(age) : t.whyWeek(reason.week)}
+      </Text>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.cards}
+      >
+        {products.map((product) => (
+          <View key={product.id} style={{ width }}>
+            <ProductCard product={product} onOpen={onOpen} />
+          </View>
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  why: { marginTop: -space.sm },
+  row: { marginHorizontal: -gutter, marginBottom: space.xs },
+  cards: { gap: space.md, paddingHorizontal: gutter },
+});
