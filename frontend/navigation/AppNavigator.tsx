@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { useFreshMe } from '@/libs/hooks/account/useProfile';
 import { askForPush, usePushPermission } from '@/libs/hooks/family/usePush';
+import { useKeptSheetSync } from '@/libs/hooks/care/useKeptSheets';
 import { useMe } from '@/libs/hooks/useMe';
 import { useCommonText } from '@/libs/i18n/common';
 import { usePendingLink } from '@/libs/stores/link';
@@ -38,6 +39,7 @@ export function AppNavigator() {
   const link = usePendingLink((pending) => pending.link);
   const push = usePushPermission();
   useFreshMe();
+  useKeptSheetSync();
 
   function askWhenItMatters() {
     const path = routes[container.getCurrentRoute()?.name ?? '']?.path ?? '';

@@ -21,9 +21,11 @@ export const useChildForm = (child?: Child) =>
 export function ChildFields({
   form,
   expecting,
+  bornOnly,
 }: {
   form: ReturnType<typeof useChildForm>;
   expecting?: boolean;
+  bornOnly?: boolean;
 }) {
   const { child: t } = useAccountText();
   const { optional } = useCommonText();
@@ -36,10 +38,12 @@ export function ChildFields({
 
   return (
     <>
-      <ChipRow label={t.status}>
-        <Chip label={t.born} selected={born} onPress={choose(true)} />
-        <Chip label={t.expected} selected={!born} onPress={choose(false)} />
-      </ChipRow>
+      {!bornOnly && (
+        <ChipRow label={t.status}>
+          <Chip label={t.born} selected={born} onPress={choose(true)} />
+          <Chip label={t.expected} selected={!born} onPress={choose(false)} />
+        </ChipRow>
+      )}
       <FormText control={form.control} name="name" label={optional(t.name)} autoComplete="off" />
       {born ? (
         <FormDate key="born" control={form.control} name="birthDate" label={t.birthDate} max={today()} />
@@ -52,12 +56,14 @@ export function ChildFields({
 
 interface Props {
   child?: Child;
+  /** For a booking, which cannot be for a pregnancy. */
+  bornOnly?: boolean;
   onSave: (values: ChildValues) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** Mount it to open it. It closes itself after a save. */
-export function ChildSheet({ child, onSave, onClose }: Props) {
+export function ChildSheet({ child, bornOnly, onSave, onClose }: Props) {
   const { child: t } = useAccountText();
   const form = useChildForm(child);
   return (
@@ -67,7 +73,7 @@ export function ChildSheet({ child, onSave, onClose }: Props) {
       onClose={onClose}
       onSave={form.submit((values) => onSave(values).then(onClose))}
     >
-      <ChildFields form={form} expecting={child && isUnborn(child)} />
+      <ChildFields form={form} expecting={child && isUnborn(child)} bornOnly={bornOnly} />
     </FormSheet>
   );
 }

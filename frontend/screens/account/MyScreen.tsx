@@ -4,6 +4,7 @@ import { ClockRow } from '@/components/account/ClockRow';
 import { ChildTiles } from '@/components/family/ChildTiles';
 import { ComingUpCard } from '@/components/family/ComingUpCard';
 import { ProfileHead } from '@/components/family/ProfileHead';
+import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -18,8 +19,10 @@ import { useFreshMe } from '@/libs/hooks/account/useProfile';
 import { useDemo } from '@/libs/hooks/account/useSignIn';
 import { useComingUp } from '@/libs/hooks/family/useAccount';
 import { useStageSuggestion } from '@/libs/hooks/family/useHousehold';
+import { useCareWaiting } from '@/libs/hooks/care/useBookings';
 import { useMe } from '@/libs/hooks/useMe';
 import { useAccountText } from '@/libs/i18n/account';
+import { useFindingText } from '@/libs/i18n/care';
 import { useCommonText } from '@/libs/i18n/common';
 import { useFamilyText } from '@/libs/i18n/family';
 import { openLink } from '@/libs/stores/link';
@@ -34,6 +37,8 @@ export default function MyScreen({ navigation }: ScreenProps<'Tabs'>) {
   const saveChild = useSaveChild();
   const comingUp = useComingUp();
   const suggestion = useStageSuggestion(children.data?.items);
+  const waiting = useCareWaiting();
+  const savedCaregivers = useFindingText().saved.title;
   const [adding, setAdding] = useState(false);
   useFreshMe();
 
@@ -74,8 +79,18 @@ export default function MyScreen({ navigation }: ScreenProps<'Tabs'>) {
       {comingUp.data && <ComingUpCard {...comingUp.data} onOpen={openLink} />}
       <MenuCard>
         <MenuRow icon="receipt-outline" label={my.orders} onPress={() => openLink('/orders')} />
-        <MenuRow icon="calendar-outline" label={my.bookings} onPress={() => openLink('/bookings')} />
+        <MenuRow
+          icon="calendar-outline"
+          label={my.bookings}
+          value={waiting > 0 && <Badge>{waiting}</Badge>}
+          onPress={() => navigation.navigate('Bookings')}
+        />
         <MenuRow icon="heart-outline" label={my.saved} onPress={() => openLink('/saved')} />
+        <MenuRow
+          icon="people-outline"
+          label={savedCaregivers}
+          onPress={() => navigation.navigate('SavedCaregivers')}
+        />
         <MenuRow
           icon="location-outline"
           label={t.addresses}

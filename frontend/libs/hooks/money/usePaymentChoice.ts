@@ -5,8 +5,9 @@ import { useApiQuery } from '../useApi';
 export type PaymentChoice = ReturnType<typeof usePaymentChoice>;
 
 /** The state of `PaymentMethodCard`. `method` is the first one until the person picks another. */
-export function usePaymentChoice() {
+export function usePaymentChoice(initial?: string | null) {
   const query = useApiQuery(listPaymentMethods);
-  const [chosen, choose] = useState<string>();
-  return { query, method: chosen ?? query.data?.items[0]?.id, choose };
+  const [chosen, choose] = useState(initial);
+  const all = query.data?.items ?? [];
+  return { query, method: (all.find(({ id }) => id === chosen) ?? all[0])?.id, choose };
 }
