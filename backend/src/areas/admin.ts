@@ -1,4 +1,5 @@
 import { catalogImportRoutes } from '../routes/admin/catalogImport';
+import { deskRoutes } from '../routes/admin/desk';
 import type { Area } from './area';
 
-export const admin: Area = { routes: [...catalogImportRoutes] };
+export const admin: Area = { routes: [...catalogImportRoutes, ...deskRoutes] };

@@ -8,6 +8,7 @@ import { bookingChargeEnded } from '../services/care/acceptance';
 import { mayViewDocument, mayViewPhoto } from '../services/care/applications';
 import { mayViewLogPhoto } from '../services/care/careLog';
 import { careCardChanged, removingChild } from '../services/care/careSheets';
+import { reportedCareReview } from '../services/care/reportedReviews';
 import type { Area } from './area';
 
 export const care: Area = {
@@ -22,6 +23,7 @@ export const care: Area = {
       profile: mayViewPhoto,
       care_log: mayViewLogPhoto,
     },
+    reportable: { review: reportedCareReview },
     careCardChanged,
     removingChild,
   },

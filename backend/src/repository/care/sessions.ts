@@ -62,3 +62,9 @@ export const pageCareReviews = (db: Db, caregiverId: string, query: PageQuery) =
       .orderBy(...order)
       .limit(limit),
   );
+
+export const findCareReview = (db: Db, id: string) =>
+  firstRow(db.select().from(careReviews).where(eq(careReviews.id, id)));
+
+export const setCareReviewHidden = (id: string, hidden: boolean) =>
+  updateRow(careReviews, { id, hidden: !hidden }, { hidden });
