@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '@/libs/hooks/useAction';
@@ -30,6 +30,7 @@ interface Props<Item> {
   columns?: number;
   /** What else a pull refreshes. */
   onRefresh?: () => unknown;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 /** Keeps only the rows near the screen mounted. Put it in a `<Screen scroll={false}>`. */
@@ -42,6 +43,7 @@ export function EndlessList<Item>({
   skeleton,
   columns = 1,
   onRefresh,
+  listRef,
 }: Props<Item>) {
   const { retry } = useCommonText();
   const { bottom } = useSafeAreaInsets();
@@ -51,6 +53,7 @@ export function EndlessList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       keyExtractor={keyOf}
       numColumns={columns}

@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type Ref } from 'react';
+
+interface Props {
+  source: { html: string };
+  accessibilityLabel?: string;
+  onLoad?: () => void;
+  onMessage?: (event: { nativeEvent: { data: unknown } }) => void;
+  ref?: Ref<{ postMessage: (message: string) => void }>;
+}
+
+const bridge = () =>
+  `<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, ${JSON.stringify(location.origin)}) }</script>`;
+
+/**
+ * What Metro gives the post editor for `react-native-webview` in a browser. The frame has no origin, so
+ * nothing in it can reach the app's page or its tokens.
+ */
+export function WebView({ source, accessibilityLabel, onLoad, onMessage, ref }: Props) {
+  const frame = useRef<HTMLIFrameElement>(null);
+  useImperativeHandle(ref, () => ({
+    postMessage: (message) => frame.current?.contentWindow?.postMessage(message, '*'),
+  }));
+
+  const receive = useEffectEvent(({ source: sender, data }: MessageEvent<unknown>) => {
+    if (sender === frame.current?.contentWindow) onMessage?.({ nativeEvent: { data } });
+  });
+  useEffect(() => {
+    const listener = (event: MessageEvent<unknown>) => receive(event);
+    addEventListener('message', listener);
+    return () => removeEventListener('message', listener);
+  }, []);
+
+  return (
+    <iframe
+      ref={frame}
+      title={accessibilityLabel}
+      sandbox="allow-scripts"
+      srcDoc={source.html.replace('<head>', `<head>${bridge()}`)}
+      onLoad={onLoad}
+      style={{ flex: 1, width: '100%', border: 0 }}
+    />
+  );
+}

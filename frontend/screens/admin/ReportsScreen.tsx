@@ -1,0 +1,69 @@
+import { MAX_REASON, reportStatuses, type ReportStatus } from '@dodam/domain/rules/account/reports';
+import { useState } from 'react';
+import { ReportCard } from '@/components/admin/ReportCard';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { EndlessList } from '@/components/ui/EndlessList';
+import { Screen } from '@/components/ui/Screen';
+import { useModeration, useReportCases, type ReportCase } from '@/libs/hooks/admin/useDesk';
+import { useDeskText } from '@/libs/i18n/desk';
+import { askText, confirm } from '@/libs/stores/dialog';
+
+export default function ReportsScreen() {
+  const { reports: t, members } = useDeskText();
+  const [status, setStatus] = useState<ReportStatus>('open');
+  const cases = useReportCases(status);
+  const moderation = useModeration();
+
+  const suspension = ({ author }: ReportCase) => ({
+    title: members.suspendQuestion(author?.nickname ?? t.formerMember),
+    message: members.suspendNote,
+    action: members.suspend,
+    danger: true,
+  });
+
+  async function uphold(report: ReportCase) {
+    const removal = { ...t.removeQuestion, action: t.remove, danger: true };
+    if (await confirm(report.targetType === 'user' ? suspension(report) : removal))
+      await moderation.uphold({ params: { id: report.id } });
+  }
+
+  async function suspend(report: ReportCase) {
+    const reason = await askText({
+      ...suspension(report),
+      field: { label: members.reason, maxLength: MAX_REASON },
+    });
+    if (reason !== null && report.author)
+      await moderation.suspend({ params: { userId: report.author.userId }, body: { reason } });
+  }
+
+  return (
+    <Screen wide title={t.title} scroll={false}>
+      <EndlessList
+        query={cases}
+        keyOf={({ targetId }) => targetId}
+        header={
+          <ChipRow label={t.title}>
+            {reportStatuses.map((name) => (
+              <Chip
+                key={name}
+                label={t.statuses[name]}
+                selected={name === status}
+                onPress={() => setStatus(name)}
+              />
+            ))}
+          </ChipRow>
+        }
+        renderItem={(report) => (
+          <ReportCard
+            report={report}
+            onUphold={() => uphold(report)}
+            onDismiss={() => moderation.dismiss({ params: { id: report.id } })}
+            onSuspend={() => suspend(report)}
+          />
+        )}
+        empty={<EmptyState icon="flag-outline" title={t.empty} note={t.emptyNote} />}
+      />
+    </Screen>
+  );
+}
