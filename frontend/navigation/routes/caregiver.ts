@@ -14,6 +14,9 @@ export type CaregiverRoutes = {
   PayoutAccount: undefined;
   AdminCaregivers: undefined;
   AdminCaregiver: { userId: string };
+  AdminCareProblems: undefined;
+  AdminBookings: { userId?: string } | undefined;
+  AdminBooking: { id: string };
   AdminPayouts: undefined;
 };
 
@@ -52,5 +55,8 @@ export const caregiverRoutes: Routes<CaregiverRoutes> = {
     path: 'admin/caregivers/:userId',
     load: () => import('@/screens/admin/care/CaregiverRecordScreen'),
   },
+  AdminCareProblems: { path: 'admin/problems', load: () => import('@/screens/admin/care/ProblemsScreen') },
+  AdminBookings: { path: 'admin/bookings', load: () => import('@/screens/admin/care/AllBookingsScreen') },
+  AdminBooking: { path: 'admin/bookings/:id', load: () => import('@/screens/admin/care/AnyBookingScreen') },
   AdminPayouts: { path: 'admin/payouts', load: () => import('@/screens/admin/care/AllPayoutsScreen') },
 };

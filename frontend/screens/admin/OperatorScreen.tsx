@@ -15,7 +15,7 @@ const TILES: Tile[] = [
   { name: 'ordersToShip', icon: 'cube-outline', link: '/admin/orders' },
   { name: 'returns', icon: 'return-down-back-outline', link: '/admin/returns' },
   { name: 'applications', icon: 'person-add-outline', link: '/admin/caregivers' },
-  { name: 'problems', icon: 'alert-circle-outline', link: '/admin/bookings' },
+  { name: 'problems', icon: 'alert-circle-outline', link: '/admin/problems' },
   { name: 'failedRefunds', icon: 'card-outline', link: '/admin/refunds' },
   { name: 'failedPayouts', icon: 'wallet-outline', link: '/admin/payouts' },
   { name: 'reports', icon: 'flag-outline', link: '/admin/reports' },

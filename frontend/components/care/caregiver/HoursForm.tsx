@@ -1,15 +1,18 @@
 import type { Slot } from '@dodam/domain/rules/care/availability';
 import { MIN_BOOKING_MINUTES } from '@dodam/domain/rules/care/bookingTimes';
-import { slotMinutes, SLOT_TIMES, WEEKDAYS } from '@dodam/domain/rules/care/weeklyHours';
+import { SLOT_TIMES, slotMinutes, WEEKDAYS } from '@dodam/domain/rules/care/weeklyHours';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Select } from '@/components/ui/Select';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useCaregiverText } from '@/libs/i18n/caregiver';
 import { useFormat } from '@/libs/i18n/format';
 import { toggled } from '@/libs/utils/toggled';
+import { colors, fieldBox } from '@/styles/theme';
 
 const times = SLOT_TIMES.map((time) => ({ value: time, label: time }));
 
@@ -31,17 +34,21 @@ export function HoursForm({ initialDays, onAdd }: { initialDays: number[]; onAdd
   return (
     <Stack>
       <Field label={t.days} error={tried && days.length === 0 ? t.daysMissing : undefined}>
-        <ChipRow label={t.days}>
+        <Row role="group" aria-label={t.days} gap="xs">
           {WEEKDAYS.map((day) => (
-            <Chip
+            <Touchable
               key={day}
-              multiple
-              label={format.weekdayName(day)}
-              selected={days.includes(day)}
+              role="checkbox"
+              aria-checked={days.includes(day)}
               onPress={() => setDays(toggled(days, day))}
-            />
+              style={[styles.day, days.includes(day) && styles.chosen]}
+            >
+              <Text variant="small" weight="semibold" color={days.includes(day) ? 'ink' : 'muted'}>
+                {format.weekdayName(day)}
+              </Text>
+            </Touchable>
           ))}
-        </ChipRow>
+        </Row>
       </Field>
       <Field label={t.title} hideLabel hint={t.overnight} error={tooShort ? t.tooShort : undefined}>
         <Row gap="md">
@@ -57,3 +64,8 @@ export function HoursForm({ initialDays, onAdd }: { initialDays: number[]; onAdd
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { ...fieldBox, flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
+  chosen: { borderColor: colors.pink, backgroundColor: colors.pink },
+});

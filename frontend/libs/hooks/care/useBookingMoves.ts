@@ -13,6 +13,7 @@ import {
   startBooking,
   writeReview,
 } from '@dodam/domain/endpoints/care/bookings';
+import { getEarnings } from '@dodam/domain/endpoints/care/earnings';
 import type { BookingAction } from '@dodam/domain/rules/care/bookingMoves';
 import { refundOnCancel } from '@dodam/domain/rules/care/prices';
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
@@ -35,7 +36,7 @@ export interface OpenForm {
 
 export type BookingMoves = ReturnType<typeof useBookingMoves>;
 
-const outdated = [getBooking, listBookings, getCareSummary];
+const outdated = [getBooking, listBookings, getCareSummary, getEarnings];
 
 /** A refusal refreshes too, since it usually means that the other side moved first. */
 async function show(moving: Promise<Booking>): Promise<void> {

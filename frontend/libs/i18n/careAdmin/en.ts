@@ -41,13 +41,6 @@ export const en = {
   booking: {
     title: 'Booking',
     problemOpen: 'Open problem',
-    settled: 'Settled',
-    kinds: {
-      reported: 'Reported problem',
-      no_show_disputed: 'Disputed no-show',
-      never_started: 'Never started',
-      caregiver_suspended: 'Caregiver suspended during care',
-    },
     parties: { parent: 'Parent', caregiver: 'Caregiver', operator: 'Operator', system: 'Dodam' },
     showContacts: 'Show contacts (logged)',
     price: 'Price',

@@ -43,13 +43,6 @@ export const ko: typeof en = {
   booking: {
     title: '예약',
     problemOpen: '문제 접수',
-    settled: '해결됨',
-    kinds: {
-      reported: '문제 신고',
-      no_show_disputed: '노쇼 이의 제기',
-      never_started: '시작되지 않음',
-      caregiver_suspended: '돌봄 중 시터 정지',
-    },
     parties: { parent: '부모', caregiver: '시터', operator: '운영자', system: '도담' },
     showContacts: '연락처 보기 (기록됨)',
     price: '금액',

@@ -118,9 +118,6 @@ export const en = {
     upcoming: 'Coming up',
     bookings: 'All bookings',
     publicProfile: 'See my profile as parents do',
-    youEarn: 'You earn',
-    timeLeft: (time: string) => `${time} left to answer`,
-    healthNotes: 'Health notes',
   },
   schedule: {
     title: 'Schedule',

@@ -116,9 +116,6 @@ export const ko: typeof en = {
     upcoming: '다가오는 돌봄',
     bookings: '전체 예약',
     publicProfile: '부모님에게 보이는 내 프로필',
-    youEarn: '예상 수입',
-    timeLeft: (time) => `답변까지 ${time} 남음`,
-    healthNotes: '건강 메모 있음',
   },
   schedule: {
     title: '일정',

@@ -20,7 +20,6 @@ import { useCareAdminText } from '@/libs/i18n/careAdmin';
 import { useCaregiverText } from '@/libs/i18n/caregiver';
 import { serverNow } from '@/libs/stores/clock';
 import { confirm } from '@/libs/stores/dialog';
-import { openLink } from '@/libs/stores/link';
 import { toast } from '@/libs/utils/toast';
 
 export default function CaregiverRecordScreen({ navigation, route }: ScreenProps<'AdminCaregiver'>) {
@@ -110,7 +109,7 @@ export default function CaregiverRecordScreen({ navigation, route }: ScreenProps
                 <MenuRow
                   icon="calendar-outline"
                   label={t.bookings}
-                  onPress={() => openLink(`/admin/bookings?userId=${userId}`)}
+                  onPress={() => navigation.navigate('AdminBookings', { userId })}
                 />
               </MenuCard>
             )}

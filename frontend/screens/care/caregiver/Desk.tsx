@@ -2,9 +2,10 @@ import { expiresAt } from '@dodam/domain/rules/care/bookingMoves';
 import { weeklyMinutes } from '@dodam/domain/rules/care/weeklyHours';
 import { millis } from '@dodam/domain/rules/time';
 import type { CaregiverProfile } from '@dodam/domain/schemas/care/applications';
+import { BookingCard } from '@/components/care/booking/BookingCard';
+import { MoveForms } from '@/components/care/booking/MoveForms';
 import { DeskCard } from '@/components/care/caregiver/DeskCard';
 import { PendingCard } from '@/components/care/caregiver/PendingCard';
-import { WorkCard } from '@/components/care/caregiver/WorkCard';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
@@ -13,11 +14,11 @@ import { Text } from '@/components/ui/Text';
 import { useEarnings } from '@/libs/hooks/care/caregiver/useEarnings';
 import { useChangeCaregiver } from '@/libs/hooks/care/caregiver/useMyCaregiver';
 import { useActiveWork } from '@/libs/hooks/care/caregiver/useWork';
+import { useBookingMoves } from '@/libs/hooks/care/useBookingMoves';
 import { useCaregiverText } from '@/libs/i18n/caregiver';
 import { useEarningsText } from '@/libs/i18n/earnings';
 import { useFormat } from '@/libs/i18n/format';
 import { today } from '@/libs/stores/clock';
-import { openLink } from '@/libs/stores/link';
 
 const UPCOMING_SHOWN = 3;
 
@@ -28,12 +29,13 @@ export function Desk({ profile, navigation }: Props) {
   const t = useCaregiverText();
   const earningsTitle = useEarningsText().title;
   const format = useFormat();
+  const moves = useBookingMoves();
   const work = useActiveWork();
   const money = useEarnings();
   const change = useChangeCaregiver();
   const approved = profile.status === 'approved';
   const daysOff = profile.daysOff.filter((date) => date >= today()).length;
-  const open = (id: string) => () => openLink(`/bookings/${id}`);
+  const open = (id: string) => () => navigation.navigate('Booking', { id });
 
   return (
     <>
@@ -49,7 +51,7 @@ export function Desk({ profile, navigation }: Props) {
               {approved && (
                 <Section title={t.desk.requests}>
                   {requests.map((booking) => (
-                    <WorkCard key={booking.id} booking={booking} onPress={open(booking.id)} />
+                    <BookingCard key={booking.id} booking={booking} moves={moves} onOpen={open(booking.id)} />
                   ))}
                   {requests.length === 0 && <Text color="muted">{t.desk.noRequests}</Text>}
                 </Section>
@@ -57,7 +59,7 @@ export function Desk({ profile, navigation }: Props) {
               {coming.length > 0 && (
                 <Section title={t.desk.upcoming}>
                   {coming.map((booking) => (
-                    <WorkCard key={booking.id} booking={booking} onPress={open(booking.id)} />
+                    <BookingCard key={booking.id} booking={booking} moves={moves} onOpen={open(booking.id)} />
                   ))}
                 </Section>
               )}
@@ -77,7 +79,7 @@ export function Desk({ profile, navigation }: Props) {
         <MenuRow
           icon="list-outline"
           label={t.desk.bookings}
-          onPress={() => openLink('/bookings?as=caregiver')}
+          onPress={() => navigation.navigate('Bookings', { as: 'caregiver' })}
         />
         <MenuRow
           icon="wallet-outline"
@@ -107,10 +109,11 @@ export function Desk({ profile, navigation }: Props) {
           <MenuRow
             icon="eye-outline"
             label={t.desk.publicProfile}
-            onPress={() => openLink(`/caregivers/${profile.userId}`)}
+            onPress={() => navigation.navigate('Caregiver', { id: profile.userId })}
           />
         </MenuCard>
       )}
+      <MoveForms moves={moves} />
     </>
   );
 }

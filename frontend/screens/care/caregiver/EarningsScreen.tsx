@@ -16,7 +16,6 @@ import { useCaregiverText } from '@/libs/i18n/caregiver';
 import { useCommonText } from '@/libs/i18n/common';
 import { useEarningsText } from '@/libs/i18n/earnings';
 import { useFormat } from '@/libs/i18n/format';
-import { openLink } from '@/libs/stores/link';
 
 const SHOWN = 4;
 
@@ -47,7 +46,7 @@ export default function EarningsScreen({ navigation }: ScreenProps<'Earnings'>) 
             <Section title={t.sessions} action={seeAllOf(earned.sessions, t.sessions, 'EarningsSessions')}>
               <EarningList
                 lines={earned.sessions.slice(0, SHOWN)}
-                onOpen={(id) => openLink(`/bookings/${id}`)}
+                onOpen={(id) => navigation.navigate('Booking', { id })}
               />
             </Section>
             <Section title={t.payouts} action={seeAllOf(earned.payouts, t.payouts, 'Payouts')}>

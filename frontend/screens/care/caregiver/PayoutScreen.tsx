@@ -13,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { usePayout } from '@/libs/hooks/care/caregiver/useEarnings';
 import { useEarningsText } from '@/libs/i18n/earnings';
 import { useFormat } from '@/libs/i18n/format';
-import { openLink } from '@/libs/stores/link';
 
 export default function PayoutScreen({ navigation, route }: ScreenProps<'Payout'>) {
   const t = useEarningsText();
@@ -35,7 +34,7 @@ export default function PayoutScreen({ navigation, route }: ScreenProps<'Payout'
               <FailedPayoutBanner onChangeAccount={() => navigation.navigate('PayoutAccount')} />
             )}
             <Section title={t.covers}>
-              <EarningList lines={detail.earnings} onOpen={(id) => openLink(`/bookings/${id}`)} />
+              <EarningList lines={detail.earnings} onOpen={(id) => navigation.navigate('Booking', { id })} />
             </Section>
           </>
         )}

@@ -2,7 +2,8 @@ import { isActive } from '@dodam/domain/rules/care/bookingMoves';
 import { slotsOn } from '@dodam/domain/rules/care/weeklyHours';
 import { koreanDate, millis, weekdayOf } from '@dodam/domain/rules/time';
 import { useState } from 'react';
-import { WorkCard } from '@/components/care/caregiver/WorkCard';
+import { BookingCard } from '@/components/care/booking/BookingCard';
+import { MoveForms } from '@/components/care/booking/MoveForms';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,15 +15,16 @@ import { Section } from '@/components/ui/Section';
 import { CardSkeletons } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useMonthWork } from '@/libs/hooks/care/caregiver/useWork';
+import { useBookingMoves } from '@/libs/hooks/care/useBookingMoves';
 import { useCaregiverText } from '@/libs/i18n/caregiver';
 import { useFormat } from '@/libs/i18n/format';
 import { today } from '@/libs/stores/clock';
-import { openLink } from '@/libs/stores/link';
 import { withProfile, type ProfileScreenProps } from './withProfile';
 
 function ScheduleScreen({ profile, navigation }: ProfileScreenProps) {
   const { schedule: t, daysOff } = useCaregiverText();
   const format = useFormat();
+  const moves = useBookingMoves();
   const [day, setDay] = useState(today);
   const month = useMonthWork(`${day.slice(0, 7)}-01`);
   const work = (month.data ?? []).filter((booking) => isActive(booking) || booking.status === 'completed');
@@ -65,16 +67,18 @@ function ScheduleScreen({ profile, navigation }: ProfileScreenProps) {
               <EmptyState icon="calendar-clear-outline" title={t.empty} />
             ) : (
               ofDay.map((booking) => (
-                <WorkCard
+                <BookingCard
                   key={booking.id}
                   booking={booking}
-                  onPress={() => openLink(`/bookings/${booking.id}`)}
+                  moves={moves}
+                  onOpen={() => navigation.navigate('Booking', { id: booking.id })}
                 />
               ))
             )
           }
         </QueryView>
       </Section>
+      <MoveForms moves={moves} />
     </Screen>
   );
 }

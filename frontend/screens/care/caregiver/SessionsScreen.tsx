@@ -5,7 +5,6 @@ import { Screen } from '@/components/ui/Screen';
 import { keyOf } from '@/libs/api/queryClient';
 import { useEarningLines } from '@/libs/hooks/care/caregiver/useEarnings';
 import { useEarningsText } from '@/libs/i18n/earnings';
-import { openLink } from '@/libs/stores/link';
 
 export default function SessionsScreen({ navigation }: ScreenProps<'EarningsSessions'>) {
   const t = useEarningsText();
@@ -14,7 +13,9 @@ export default function SessionsScreen({ navigation }: ScreenProps<'EarningsSess
       <EndlessList
         query={useEarningLines()}
         keyOf={({ id }) => id}
-        renderItem={(line) => <EarningList lines={[line]} onOpen={(id) => openLink(`/bookings/${id}`)} />}
+        renderItem={(line) => (
+          <EarningList lines={[line]} onOpen={(id) => navigation.navigate('Booking', { id })} />
+        )}
         empty={<EmptyState icon="wallet-outline" title={t.noSessions} />}
       />
     </Screen>
