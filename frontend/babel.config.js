@@ -1,5 +1,15 @@
-module.exports = (api) => {
-  api.cache(true);
+// Jest cannot run `import()`, which loads the screens.
+const importAsRequire = ({ template }) => ({
+  visitor: {
+    Import({ parentPath }) {
+      const [name] = parentPath.node.arguments;
+      parentPath.replaceWith(template.expression.ast`Promise.resolve().then(() => require(${name}))`);
+    },
+  },
+});
+
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
   // Paper's plugin imports only the components that are used.
-  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
-};
+  plugins: ['react-native-paper/babel', ...(api.env('test') ? [importAsRequire] : [])],
+});

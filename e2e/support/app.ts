@@ -77,9 +77,15 @@ export function useDemo(...flags: string[]) {
   /** Loads the app afresh at a link, as a restart does. */
   const visit = (page: Page, path: string) => page.goto(`${server.origin}/app${path}`);
 
-  const demo = { open, visit } as { open: typeof open; visit: typeof visit; origin: string } & ReturnType<
-    typeof apiAt
-  >;
+  /** Offline as a phone is: the app itself still loads, and no call gets through. Gives what reconnects it. */
+  async function cutApi(page: Page) {
+    const isApi = (url: URL) => url.origin === server.origin && !url.pathname.startsWith('/app');
+    await page.route(isApi, (route) => route.abort());
+    return () => page.unroute(isApi);
+  }
+
+  const phones = { open, visit, cutApi };
+  const demo = phones as typeof phones & { origin: string } & ReturnType<typeof apiAt>;
 
   beforeAll(async () => {
     [server, browser] = await Promise.all([startDemo(flags), launchChromium()]);

@@ -19,7 +19,7 @@ export function Select<Value extends string | number>({ options, value, onChange
   return (
     <Field {...field}>
       <Picker
-        aria-label={field.label}
+        accessibilityLabel={field.label}
         selectedValue={value}
         onValueChange={choose}
         style={styles.picker}
