@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { join, resolve } from 'node:path';
+import { SECOND } from '@dodam/domain/rules/time';
 import { InvalidArgumentError, Option } from 'commander';
+import type { FastifyInstance } from 'fastify';
 import type { App } from '../app';
 import { CommandError } from '../core/errors';
 import { packagePath } from '../core/paths';
@@ -23,21 +25,30 @@ export function builtWebFolder(): string | undefined {
   return existsSync(join(folder, 'index.html')) ? folder : undefined;
 }
 
-/** Serves and runs the jobs until a stop signal, then finishes the calls in flight. Gives the port. */
-export async function listen(app: App, host: string, port: number): Promise<number> {
-  await app.server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE'
-      ? new CommandError(`Port ${port} is in use. Choose another with --port.`)
-      : error;
+/** Gives the port. */
+export async function bind(server: FastifyInstance, host: string, port: number): Promise<number> {
+  await server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'EADDRINUSE') throw new CommandError(`Port ${port} is in use. Choose another.`);
+    throw error.syscall ? new CommandError(`Cannot listen on ${host}:${port} (${error.code}).`) : error;
   });
+  return (server.server.address() as AddressInfo).port;
+}
+
+/** Whatever is cut short after this is finished by a retry or a job, as after a crash. */
+const STOP_DEADLINE = 25 * SECOND;
+
+/** Serves and runs the jobs until a stop signal, then finishes the calls in flight. Gives the port. */
+export async function listen(app: App, host: string, wantedPort: number): Promise<number> {
+  const port = await bind(app.server, host, wantedPort);
   const stopJobs = app.startJobs();
   let stopping: Promise<void> | undefined;
   const stop = async () => {
+    setTimeout(() => process.exit(1), STOP_DEADLINE);
     await Promise.all([app.server.close(), stopJobs()]);
     await app.ctx.db.driver.close();
     process.exit(0);
   };
   // Ctrl-C reaches this process both from the terminal and through npm.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
-  return (app.server.server.address() as AddressInfo).port;
+  return port;
 }

@@ -8,7 +8,7 @@ import { seedNeighborhoods } from '../seeder/starter';
 import { importNeighborhoods } from '../services/account/neighborhoods';
 import { makeOperator } from '../services/account/profile';
 import { audit } from '../services/audit';
-import { withDatabase, type StorageOptions } from './storage';
+import { assertInstalled, withDatabase, type StorageOptions } from './storage';
 
 export async function addOperator(typed: string, options: StorageOptions): Promise<void> {
   const contact = parseContact(typed);
@@ -31,6 +31,7 @@ export async function importBoundaries(file: string, options: StorageOptions): P
 }
 
 export async function runAudit(options: StorageOptions): Promise<void> {
+  assertInstalled(options);
   const problems = await withDatabase(options, (db) => audit(db, invariants));
   if (problems.length > 0) throw new CommandError(problems.join('\n'));
   console.log(`All ${invariants.length} invariants hold.`);

@@ -6,6 +6,9 @@ export class CommandError extends Error {}
 /** The database could not be reached, or went away in mid-call. */
 export class DatabaseDown extends Error {}
 
+/** An outside party failed. The message is ours, and safe to log. */
+export class ServiceDown extends Error {}
+
 // Drizzle's own message holds the query's parameters, so only its cause is ever looked at.
 const unwrap = (error: unknown): unknown => (error instanceof DrizzleQueryError ? error.cause : error);
 
@@ -26,6 +29,9 @@ export const isBadValue = (error: unknown): boolean => sqlState(error)?.startsWi
 export const isDatabaseDown = (error: unknown): boolean =>
   unwrap(error) instanceof DatabaseDown || /^(08|53|57)/.test(sqlState(error) ?? '');
 
+// An e-mail address, a token, or a run of digits as long as a code. Library messages can quote their input.
+const PERSONAL = /[^\s"'<]{1,64}@[^\s"'>]+|eyJ[\w.-]+|\d[\d -]{4,}\d/g;
+
 /** What may be logged of an error. A database's message can quote people's data, so it is left out. */
 export function loggable(error: unknown): Record<string, unknown> {
   const cause = unwrap(error);
@@ -34,7 +40,7 @@ export function loggable(error: unknown): Record<string, unknown> {
   const frames = (error as Error).stack?.split('\n').filter((line) => line.startsWith('    at '));
   return {
     type: cause.constructor.name,
-    message: state?.match(/^2[23]/) ? undefined : cause.message,
+    message: state?.match(/^2[23]/) ? undefined : cause.message.slice(0, 500).replace(PERSONAL, '…'),
     sqlState: state,
     constraint: 'constraint' in cause ? cause.constraint : undefined,
     frames,

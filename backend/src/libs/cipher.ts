@@ -7,23 +7,32 @@ export interface Key {
   /** Letters and digits. */
   id: string;
   secret: string;
+  /** It only recognises the hashes that it made: it opens nothing, and its tokens are refused. */
+  retired?: boolean;
 }
 
-export const newKey = (): Key => ({
-  id: randomBytes(4).toString('hex'),
-  secret: randomBytes(32).toString('base64url'),
+/** Each use has its own key, derived from the one secret. */
+export const deriveKey = ({ secret }: Pick<Key, 'secret'>, use: string): Buffer =>
+  Buffer.from(hkdfSync('sha256', secret, '', use, 32));
+
+/** The id follows from the secret, so a mistyped key is known for a different one. */
+export const keyFrom = (secret: string): Key => ({
+  id: deriveKey({ secret }, 'id').toString('hex', 0, 4),
+  secret,
 });
 
-/** Each use has its own key, derived from the one secret. */
-export const deriveKey = (key: Key, use: string): Buffer =>
-  Buffer.from(hkdfSync('sha256', key.secret, '', use, 32));
+export const newKey = (): Key => keyFrom(randomBytes(32).toString('base64url'));
+
+export const activeKeys = (keyring: Keyring): Key[] => keyring.filter((key) => !key.retired);
+
+export const keyIdOf = (sealed: Buffer): string => sealed.toString('latin1', 0, sealed.indexOf('.'));
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
 export function createCipher(keyring: Keyring) {
   const [current] = keyring;
-  const keys = new Map(keyring.map((key) => [key.id, deriveKey(key, 'encryption')]));
+  const keys = new Map(activeKeys(keyring).map((key) => [key.id, deriveKey(key, 'encryption')]));
   const hashKeys = keyring.map((key) => deriveKey(key, 'hashing'));
   const currentHashKey = deriveKey(current, 'hashing');
   const hash = (key: Buffer, text: string) => createHmac('sha256', key).update(text).digest('base64url');
@@ -49,7 +58,7 @@ export function createCipher(keyring: Keyring) {
 
   function decrypt(sealed: Buffer): Buffer {
     const start = sealed.indexOf('.') + 1;
-    const key = keyFor(sealed.subarray(0, start - 1).toString());
+    const key = keyFor(keyIdOf(sealed));
     const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(start, start + IV_BYTES));
     decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
     return Buffer.concat([decipher.update(sealed.subarray(start + IV_BYTES, -TAG_BYTES)), decipher.final()]);

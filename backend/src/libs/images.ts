@@ -7,6 +7,19 @@ const PDF = 'application/pdf';
 // sharp would also take SVG, which can hold scripts.
 const PICTURES = new Set(['image/jpeg', 'image/png', WEBP]);
 
+// Most pictures are read a strip at a time, but an interlaced one is held whole, at up to 8 bytes a pixel.
+const MAX_INTERLACED_PIXELS = 16_000_000;
+const MAX_SIDE = 30_000;
+/** Pictures above this take turns, so that their memory never adds up. */
+const LARGE_PIXELS = 4_000_000;
+let turn: Promise<unknown> = Promise.resolve();
+
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = turn.then(work);
+  turn = result.catch(() => undefined);
+  return result;
+}
+
 export const FULL_WIDTH = Math.max(...PICTURE_WIDTHS);
 
 // sharp is large, and many processes never see an upload.
@@ -36,7 +49,9 @@ export async function acceptFile(
   const type = (await fileTypeFromBuffer(bytes).catch(unreadable))?.mime ?? '';
   if (pdfAllowed && type === PDF) return { bytes, type };
   if (!PICTURES.has(type)) unreadable();
-  const { width, height } = await (await open(bytes)).metadata().catch(unreadable);
-  if (width * height > MAX_PICTURE_PIXELS) throw pictureTooLarge(MAX_PICTURE_PIXELS);
-  return { bytes: await toWebp(bytes, FULL_WIDTH).catch(unreadable), type: WEBP };
+  const { width, height, isProgressive } = await (await open(bytes)).metadata().catch(unreadable);
+  const most = isProgressive ? MAX_INTERLACED_PIXELS : MAX_PICTURE_PIXELS;
+  if (width * height > most || Math.max(width, height) > MAX_SIDE) throw pictureTooLarge(most);
+  const convert = () => toWebp(bytes, FULL_WIDTH).catch(unreadable);
+  return { bytes: await (width * height > LARGE_PIXELS ? inTurn(convert) : convert()), type: WEBP };
 }

@@ -1,13 +1,13 @@
 import { HOUR, millis, SECOND } from '@dodam/domain/rules/time';
 import { createSigner, createVerifier } from 'fast-jwt';
-import { deriveKey, type Keyring } from './cipher';
+import { activeKeys, deriveKey, type Keyring } from './cipher';
 
 const ACCESS_LIFETIME = HOUR;
 
 function signedClaims<Claims extends Record<string, unknown>>(keyring: Keyring, use: string) {
   const sign = createSigner({ key: deriveKey(keyring[0], use), algorithm: 'HS256', noTimestamp: true });
   // Expiry is judged by the one clock, not by the library's.
-  const verifiers = keyring.map((key) =>
+  const verifiers = activeKeys(keyring).map((key) =>
     createVerifier({
       key: deriveKey(key, use),
       algorithms: ['HS256'],

@@ -100,6 +100,14 @@ export const notOwnUpload = (field: string) =>
     field,
   );
 
+export const contactKindUnserved = (kind: 'phone' | 'email') =>
+  invalidInput(
+    kind === 'phone'
+      ? { en: 'Please sign in with an e-mail address.', ko: '이메일 주소로 로그인해 주세요.' }
+      : { en: 'Please sign in with a phone number.', ko: '휴대폰 번호로 로그인해 주세요.' },
+    'contact',
+  );
+
 export const cannotReportSelf = () =>
   invalidInput({ en: 'You cannot report yourself.', ko: '나 자신은 신고할 수 없어요.' }, 'targetId');
 

@@ -13,9 +13,20 @@ function connectionFault(error: unknown): never {
 
 const ignore = () => undefined;
 
-export function openPostgres(url: string, connections = 16): Driver {
-  const config = { connectionString: url, connectionTimeoutMillis: 10_000, options: '-c TimeZone=UTC' };
-  const pool = new pg.Pool({ ...config, max: connections });
+export interface PoolLimits {
+  connections?: number;
+  /** Milliseconds after which a silent database counts as gone. */
+  queryTimeout?: number;
+}
+
+export function openPostgres(url: string, { connections = 16, queryTimeout }: PoolLimits = {}): Driver {
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    options: '-c TimeZone=UTC -c DateStyle=ISO',
+  };
+  const pool = new pg.Pool({ ...config, max: connections, query_timeout: queryTimeout });
   // A broken connection fails the query that is using it, and the pool makes a new one.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const listener = postgresListener(config);
@@ -37,7 +48,9 @@ export function openPostgres(url: string, connections = 16): Driver {
       if (command === 'ROLLBACK') throw new Error('A failed statement was ignored inside a transaction');
       return result;
     } catch (error) {
-      await client.query(undo).catch(() => (broken = true));
+      // Closing a connection undoes its work too, and does not wait on a server that is gone.
+      if (error instanceof DatabaseDown) broken = true;
+      else await client.query(undo).catch(() => (broken = true));
       throw error;
     } finally {
       client.release(broken);

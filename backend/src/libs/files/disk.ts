@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FileStore } from './port';
 
@@ -11,6 +11,10 @@ export function diskFiles(folder: string): FileStore {
       const draft = join(folder, `.${randomUUID()}`);
       await writeFile(draft, bytes, { flush: true });
       await rename(draft, join(folder, key));
+      // The new name must outlive a power cut too. Windows cannot sync a folder.
+      if (process.platform === 'win32') return;
+      const entries = await open(folder);
+      await entries.sync().finally(() => entries.close());
     },
     get: (key) =>
       readFile(join(folder, key)).catch((error: NodeJS.ErrnoException) => {

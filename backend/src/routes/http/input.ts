@@ -31,6 +31,10 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> =
     return { error: httpPart === 'params' ? notFound() : invalid(result.error) };
   };
 
+/** The most memory that this call's file can take. */
+export const uploadSize = ({ headers }: FastifyRequest): number =>
+  Math.min(Number(headers['content-length']) || Infinity, MAX_UPLOAD_BYTES);
+
 export async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
   try {
     const part = request.isMultipart() ? await request.file() : undefined;

@@ -10,7 +10,7 @@ import {
   unreadableRequest,
 } from '@dodam/domain/refusals/common';
 import type { Language } from '@dodam/domain/rules/language';
-import { isBadValue, isDatabaseDown, isLostRace } from '../../core/errors';
+import { isBadValue, isDatabaseDown, isLostRace, ServiceDown } from '../../core/errors';
 import { Reply } from '../route';
 
 const BY_STATUS: Record<number, () => Refusal> = {
@@ -23,7 +23,7 @@ const BY_STATUS: Record<number, () => Refusal> = {
 /** What the caller is told of an error. Nothing of a fault's own message gets out. */
 export function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  if (isDatabaseDown(error)) return unavailable();
+  if (isDatabaseDown(error) || error instanceof ServiceDown) return unavailable();
   if (isLostRace(error)) return invalidState();
   if (isBadValue(error)) return unreadableRequest();
   // Fastify and its plugins mark what they refuse with a status.

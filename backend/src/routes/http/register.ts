@@ -7,9 +7,11 @@ import type { Actor } from '../../core/access';
 import type { Context } from '../../core/context';
 import { authenticate } from '../../services/account/sessions';
 import type { Reply, Route } from '../route';
-import { readUploadedFile } from './input';
+import type { Gate } from './gate';
+import { readUploadedFile, uploadSize } from './input';
 import { languageOf } from './language';
 import { perform } from './perform';
+import { addressOf, bearerOf } from './traffic';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -41,13 +43,32 @@ function schemaOf({ path, summary, access, query, body, answer }: Endpoint) {
   };
 }
 
-export function registerRoute(server: FastifyInstance, ctx: Context, route: Route): void {
+export function registerRoute(
+  server: FastifyInstance,
+  ctx: Context,
+  route: Route,
+  gates: { calls: Gate; uploadBytes: Gate },
+): void {
   const { endpoint } = route;
 
   // Runs before the body is read, so a stranger learns nothing from how their input is judged.
   async function admit(request: FastifyRequest): Promise<void> {
-    request.actor = await authenticate(ctx, request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
+    request.actor = await gates.calls.pass(() => authenticate(ctx, bearerOf(request)));
     if (endpoint.access === 'admin' && request.actor.role !== 'admin') throw operatorsOnly();
+  }
+
+  async function answer(request: FastifyRequest<{ Params: Record<string, string> }>): Promise<Reply> {
+    const call = {
+      ctx,
+      actor: request.actor,
+      params: request.params,
+      query: endpoint.query && request.query,
+      body: endpoint.body && request.body,
+      file: endpoint.upload && (await readUploadedFile(request)),
+      language: languageOf(request),
+      address: addressOf(request),
+    };
+    return gates.calls.pass(() => perform(route, call, request.headers['idempotency-key']));
   }
 
   server.route<{ Params: Record<string, string> }>({
@@ -56,18 +77,12 @@ export function registerRoute(server: FastifyInstance, ctx: Context, route: Rout
     schema: schemaOf(endpoint),
     config: { endpoint },
     onRequest: endpoint.access === 'guest' ? [] : [admit],
-    async handler(request, response) {
-      const call = {
-        ctx,
-        actor: request.actor,
-        params: request.params,
-        query: endpoint.query && request.query,
-        body: endpoint.body && request.body,
-        file: endpoint.upload && (await readUploadedFile(request)),
-        language: languageOf(request),
-        address: request.ip,
-      };
-      return send(response, await perform(route, call, request.headers['idempotency-key']));
-    },
+    handler: async (request, response) =>
+      send(
+        response,
+        await (endpoint.upload
+          ? gates.uploadBytes.pass(() => answer(request), uploadSize(request))
+          : answer(request)),
+      ),
   });
 }

@@ -1,38 +1,71 @@
 import { SERVER_TIME_HEADER } from '@dodam/domain/endpoints/system';
 import { notFound, Refusal } from '@dodam/domain/refusals/common';
 import { MAX_UPLOAD_BYTES } from '@dodam/domain/rules/account/uploads';
+import { MINUTE } from '@dodam/domain/rules/time';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from '../../core/context';
 import { isLostRace, loggable } from '../../core/errors';
 import type { Settings } from '../../core/settings';
 import type { Route } from '../route';
+import { createGate } from './gate';
 import { compileValidator } from './input';
+import { acceptJson } from './json';
 import { languageOf } from './language';
+import { logAnswers, logOptions, REQUEST_ID_HEADER } from './logging';
 import { serveOpenApi } from './openapi';
 import { problemReply, toRefusal } from './problems';
 import { registerRoute, send } from './register';
+import { limitRates, shedWhenBehind } from './traffic';
 import { serveWebApp } from './webApp';
 
 const MAX_BODY_BYTES = 256 * 1024;
+const UPLOAD_BYTES_IN_HAND = 6 * MAX_UPLOAD_BYTES;
 
 function refuse(error: unknown, request: FastifyRequest, response: FastifyReply): FastifyReply {
   const refusal = toRefusal(error);
   if ((refusal.status >= 500 && !(error instanceof Refusal)) || isLostRace(error)) {
     request.log.error({ error: loggable(error), route: request.routeOptions.url }, 'A call failed');
   }
+  if (refusal.status === 503) response.header('retry-after', 2);
   return send(response, problemReply(refusal, languageOf(request)));
 }
 
 export const createServer = (settings: Settings): FastifyInstance =>
   Fastify({
-    logger: { level: settings.logLevel },
+    ...logOptions(settings),
+    trustProxy: settings.trustedProxies ?? false,
+    requestTimeout: 2 * MINUTE,
+    // A call that reaches a stopping server on an open connection is still answered.
+    return503OnClosing: false,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: (error, request, response) => void refuse(error, request, response),
   });
+
+function addHeaders(server: FastifyInstance, { clock, settings }: Context): void {
+  // Built once. Fastify's own helmet plugin builds it twice for every call.
+  const secure = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    strictTransportSecurity: !settings.demo,
+  });
+  server.addHook('onRequest', (request, response, done) => secure(request.raw, response.raw, () => done()));
+
+  let stopping = false;
+  server.addHook('preClose', async () => void (stopping = true));
+  server.addHook('onSend', (request, response, payload, done) => {
+    response.header(SERVER_TIME_HEADER, clock.now().toISOString()).header(REQUEST_ID_HEADER, request.id);
+    // Or the stop would wait for the caller to drop a kept-alive connection.
+    if (stopping) response.header('connection', 'close');
+    done(null, payload);
+  });
+}
 
 export async function mountRoutes(server: FastifyInstance, ctx: Context, routes: Route[]): Promise<void> {
   const { settings } = ctx;
@@ -43,33 +76,31 @@ export async function mountRoutes(server: FastifyInstance, ctx: Context, routes:
   server.setNotFoundHandler((request, response) => refuse(notFound(), request, response));
   server.decorateRequest('actor');
 
-  // Many clients send a JSON content type with no body.
-  const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  acceptJson(server);
+  addHeaders(server, ctx);
+  logAnswers(server, settings);
 
-  server.addHook('onSend', (_request, response, payload, done) => {
-    response.header(SERVER_TIME_HEADER, ctx.clock.now().toISOString());
-    done(null, payload);
-  });
-
-  await server.register(helmet, {
-    contentSecurityPolicy: false,
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    hsts: !settings.demo,
-  });
-  await server.register(cors, {
-    origin: settings.corsOrigins,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: [SERVER_TIME_HEADER],
-    maxAge: 3600,
-  });
+  if (settings.corsOrigins.length > 0) {
+    await server.register(cors, {
+      origin: settings.corsOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: [SERVER_TIME_HEADER, REQUEST_ID_HEADER],
+      maxAge: 3600,
+    });
+  }
+  if (settings.maxInFlight) await shedWhenBehind(server);
+  if (settings.rateFactor) await limitRates(server, ctx, settings.rateFactor);
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 },
   });
   await serveOpenApi(server);
-  if (settings.webFolder) await serveWebApp(server, settings.webFolder);
-  for (const route of routes) registerRoute(server, ctx, route);
+  if (settings.webFolder) await serveWebApp(server, settings.webFolder, settings.processorOrigin);
+
+  const gates = {
+    calls: createGate(settings.maxInFlight ?? Infinity),
+    uploadBytes: createGate(settings.maxInFlight ? UPLOAD_BYTES_IN_HAND : Infinity),
+  };
+  server.addHook('onClose', gates.calls.idle);
+  for (const route of routes) registerRoute(server, ctx, route, gates);
 }

@@ -22,7 +22,8 @@ export async function sendCode(ctx: Context, contact: string, from: { address: s
   await db.transaction(async () => {
     if (ctx.settings.limits) {
       const recent = await countRecentCodes(db, digests, plus(now, -LIMIT_WINDOW));
-      if (recent.forContact >= PER_CONTACT || recent.fromAddress >= PER_ADDRESS) throw tooManyRequests();
+      const perAddress = PER_ADDRESS * (ctx.settings.rateFactor ?? 1);
+      if (recent.forContact >= PER_CONTACT || recent.fromAddress >= perAddress) throw tooManyRequests();
     }
     await db.commit(
       insertCode({
