@@ -55,8 +55,8 @@ export function apiAt(origin: string) {
     signIn,
     operator: () => signIn('admin@example.com'),
     /** Someone new, with a profile in Mangwon 1-dong and an address. */
-    async member(profile = {}) {
-      const person = await signIn();
+    async member(profile = {}, contact?: string) {
+      const person = await signIn(contact);
       await person.put('/me/profile', {
         nickname: 'Haru mom',
         stage: 'toddler',
