@@ -55,7 +55,13 @@ export async function moneyBetween(
   const charge = amount > 0 && (await findLiveCharge(ctx.db, after.id));
   if (charge === undefined) throw new Error('A booking that was never charged cannot be refunded');
   return [
-    charge && oweRefund(ctx, charge, { amount, reason, from: earning.price < 0 ? shares : undefined }),
+    // Judged by the booking as it was read, so that a refund made since then is a lost race and not a refusal.
+    charge &&
+      oweRefund(
+        ctx,
+        { ...charge, refunded: before.refunded },
+        { amount, reason, from: earning.price < 0 ? shares : undefined },
+      ),
     before.problemOpen !== after.problemOpen &&
       setPayableFrom(ctx.db, after.id, after.problemOpen ? null : now),
     earning.price !== 0 && insertEarning(earning),
