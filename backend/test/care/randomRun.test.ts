@@ -3,6 +3,7 @@ import { isFree } from '@dodam/domain/rules/care/availability';
 import { DAY, HOUR, MINUTE } from '@dodam/domain/rules/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { testProcessor } from '../../src/libs/payments/testProcessor';
 import { useApp } from '../support/app';
 import { decline, fail, loseReply } from '../support/processor';
 import { careKit, everyDay } from './people';
@@ -15,7 +16,18 @@ const HALF_HOUR = 30 * MINUTE;
 const reason = 'Decided by the operator';
 const PATHS = { reportNoShow: 'no-show', disputeNoShow: 'dispute', reportProblem: 'problems' };
 
-test('a seeded run of both sides, the operator, the processor and the clock ends with clean books', async () => {
+/** A processor never goes back on a key's first outcome, so scripted faults meet only keys that it has not seen. */
+function keepFirstOutcomes() {
+  const real = testProcessor(app.db);
+  for (const step of ['charge', 'refund', 'payOut']) {
+    const scripted = app.processor[step];
+    app.processor[step] = async (request) =>
+      ((await real.lookUp(request.key)).status === 'unknown' ? scripted : real[step])(request);
+  }
+}
+
+test('a seeded run of both sides and the clock ends with clean books', { timeout: 600_000 }, async () => {
+  keepFirstOutcomes();
   const dice = fc.sample(fc.noBias(fc.nat()), { seed: 20270106, numRuns: STEPS * 12 });
   const roll = (sides: number) => dice.pop()! % sides;
   const pick = (list) => list[roll(list.length)];

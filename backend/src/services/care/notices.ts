@@ -155,7 +155,10 @@ export function bookingNotices(
 ): Notice[] {
   const byEvent: Partial<Record<typeof event, Titles>> = titles;
   const told = byEvent[event] ?? (booking.endReason ? whenEnded[booking.endReason] : {});
-  return tell(booking, told, by, event === 'message' || event === 'logged' ? 'message' : 'booking');
+  const notices = tell(booking, told, by, event === 'message' || event === 'logged' ? 'message' : 'booking');
+  return event === 'message'
+    ? notices.map((notice) => ({ ...notice, link: `${notice.link}/messages` }))
+    : notices;
 }
 
 export const problemNotice = (booking: BookingRow, operatorId: string): Notice => ({
