@@ -72,6 +72,7 @@ test('suspending a member suspends the caregiver too, and refunds their bookings
     status: 'cancelled',
     refunds: [{ amount: 45_000 }],
   });
+  expect((await operator.post(`/admin/caregivers/${caregiver.id}/approve`)).body.code).toBe('invalid_state');
   await shop.admin('post', `/members/${caregiver.id}/reinstate`);
   expect((await shop.admin('get', '/caregivers?status=suspended')).items).toMatchObject([
     { userId: caregiver.id },

@@ -113,3 +113,9 @@ export const cannotReportSelf = () =>
 
 export const cannotSuspendOperator = () =>
   invalidState({ en: 'An operator cannot be suspended.', ko: '운영자는 정지할 수 없어요.' });
+
+export const reinstateFirst = () =>
+  invalidState({
+    en: 'This member is suspended. Reinstate them first.',
+    ko: '정지된 회원이에요. 먼저 정지를 풀어 주세요.',
+  });

@@ -1,3 +1,4 @@
+import { reinstateFirst } from '@dodam/domain/refusals/account';
 import { found } from '@dodam/domain/refusals/common';
 import { startClosesAt } from '@dodam/domain/rules/care/bookingMoves';
 import type { CaregiverMoveName } from '@dodam/domain/rules/care/caregiverMoves';
@@ -9,7 +10,7 @@ import type { Context } from '../../core/context';
 import { mapPage } from '../../core/paging';
 import type { BookingRow } from '../../models/care/bookings';
 import type { CaregiverRow } from '../../models/care/caregivers';
-import { changeUser } from '../../repository/account/users';
+import { changeUser, findUser } from '../../repository/account/users';
 import { changeBooking, recentBookingsOf, touchBookings } from '../../repository/care/bookings';
 import { findProfile, pageProfiles, type Profile } from '../../repository/care/caregivers';
 import { profileAnswer } from '../../serializer/care/caregivers';
@@ -61,6 +62,7 @@ export async function approve(
   { certificateChecked }: z.output<typeof approvalInput>,
 ) {
   const profile = found(await findProfile(ctx.db, id));
+  if ((await findUser(ctx.db, id))?.suspendedAt) throw reinstateFirst();
   const { idCheckedAt, certUrls } = profile.caregiver;
   const now = ctx.clock.now();
   return decide(ctx, profile, 'approve', {
