@@ -158,7 +158,8 @@ test('search, like, comment, edit, delete, block and unblock', async () => {
   await tap(page, 'Block Dal');
   await tap(page, /^Block$/);
   await see(page, 'No posts match');
-  await demo.visit(page, '/blocks');
+  await demo.visit(page, '/settings');
+  await tap(page, 'Blocked');
   await tap(page, 'Unblock Dal');
   await see(page, 'You have blocked nobody');
 

@@ -9,7 +9,7 @@ const project = (platform) => {
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
     resolver: 'react-native-worklets/jest/resolver',
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@gorhom|react-error-boundary))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@gorhom|react-error-boundary|htmlparser2|dom|entities))',
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],

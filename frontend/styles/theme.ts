@@ -38,7 +38,8 @@ const pastels = [tones.brand, tones.info, tones.warning, tones.good];
 
 /** A pastel ground that is always the same for one name or address. */
 export function pastelFor(seed: string): string {
-  const sum = [...seed].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  // A plain sum would give most Korean names one colour: open syllables lie 28 codes apart.
+  const sum = [...seed].reduce((total, letter) => (total * 31 + letter.charCodeAt(0)) % 997, 0);
   return (pastels[sum % pastels.length] ?? tones.brand).fill;
 }
 

@@ -2,7 +2,7 @@ import { MAX_BODY } from '@dodam/domain/rules/community/posts';
 import { lengthOf, readLines } from '@dodam/domain/rules/community/richText';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { actions, RichEditor } from 'react-native-pell-rich-editor';
+import { actions, createHTML, RichEditor } from 'react-native-pell-rich-editor';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Divider, Row } from '@/components/ui/Layout';
@@ -21,7 +21,7 @@ interface Props {
   /** Only the first value goes into the editor: writing to it later would break a syllable in progress. */
   value: string;
   onChange: (html: string) => void;
-  onFocus?: () => void;
+  onFocus: () => void;
   error?: string;
   ref: Ref<BodyEditorHandle>;
 }
@@ -58,30 +58,39 @@ const FORMATS = [
   { name: 'orderedList', action: actions.insertOrderedList, sign: <Text variant="large">1.</Text> },
 ] as const;
 
-const editorStyle = {
+const pellPage = createHTML({
   backgroundColor: colors.card,
   color: colors.text,
   caretColor: colors.rose,
   placeholderColor: colors.muted,
-  contentCSSText: `font: ${typography.large.fontSize}px/1.5 system-ui, sans-serif; padding: ${space.md}px;`,
+  contentCSSText: `font: ${typography.large.fontSize}px/1.5 system-ui, sans-serif; padding: ${space.md}px; word-break: keep-all;`,
   cssText: 'p, ul, ol { margin: 0; }',
-};
+  useContainer: false,
+  pasteAsPlainText: true,
+  autoCapitalize: 'sentences',
+});
 
-// Runs inside the editor's page. Left alone, pell wraps the first keystroke in a block while Hangul is still
-// being composed, which splits that syllable into its letters.
-const setUp = (label: string) => `
-  var run = $.execCommand.bind($);
-  $.execCommand = function (name, ui, value) { return name !== 'formatBlock' && run(name, ui, value); };
-  var box = $.getElementById('content');
-  box.setAttribute('role', 'textbox');
-  box.setAttribute('aria-multiline', 'true');
-  box.setAttribute('aria-label', ${JSON.stringify(label)});`;
+// Left alone, pell wraps the first keystroke in a block while Hangul is still being composed, which can split
+// that syllable. This is part of the page because pell's `command` needs eval, which the web app's policy forbids.
+const pageWith = (label: string) =>
+  pellPage.replace(
+    '</body>',
+    `<script>
+      var run = document.execCommand.bind(document);
+      document.execCommand = function (name, ui, value) { return name !== 'formatBlock' && run(name, ui, value); };
+      var box = document.getElementById('content');
+      box.setAttribute('role', 'textbox');
+      box.setAttribute('aria-multiline', 'true');
+      box.setAttribute('aria-label', ${JSON.stringify(label)});
+    </script></body>`,
+  );
 
 export function BodyEditor({ value, onChange, onFocus, error, ref }: Props) {
   const t = useCommunityText().editor;
   const format = useFormat();
   const editor = useRef<RichEditor>(null);
   const [ready, setReady] = useState(false);
+  const [focused, setFocused] = useState(false);
   const [active, setActive] = useState<unknown[]>([]);
   const length = lengthOf(readLines(value) ?? []);
 
@@ -90,7 +99,6 @@ export function BodyEditor({ value, onChange, onFocus, error, ref }: Props) {
   }));
 
   function start() {
-    editor.current?.command(setUp(t.body));
     editor.current?.registerToolbar(setActive);
     setReady(true);
   }
@@ -102,7 +110,7 @@ export function BodyEditor({ value, onChange, onFocus, error, ref }: Props) {
 
   return (
     <Field label={t.body} error={error}>
-      <View style={[styles.box, error !== undefined && styles.wrong]}>
+      <View style={[styles.box, focused && styles.focused, error !== undefined && styles.wrong]}>
         <Row gap="none" wrap style={styles.tools}>
           {FORMATS.map(({ name, action, sign }) => (
             <Touchable
@@ -132,14 +140,17 @@ export function BodyEditor({ value, onChange, onFocus, error, ref }: Props) {
             accessibilityLabel={t.body}
             useContainer={false}
             scrollEnabled
-            pasteAsPlainText
-            autoCapitalize="sentences"
             initialContentHTML={value}
             placeholder={t.bodyHint}
-            editorStyle={editorStyle}
+            // Pell reads this prop, though its types leave it out.
+            {...{ html: pageWith(t.body) }}
             editorInitializedCallback={start}
             onChange={onChange}
-            onFocus={onFocus}
+            onFocus={() => {
+              setFocused(true);
+              onFocus();
+            }}
+            onBlur={() => setFocused(false)}
           />
         </View>
       </View>
@@ -155,6 +166,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.card,
   },
+  focused: { borderColor: colors.rose },
   wrong: { borderColor: colors.error },
   tools: { paddingRight: space.md },
   tool: { minWidth: sizes.target, minHeight: sizes.target, alignItems: 'center', justifyContent: 'center' },

@@ -11,5 +11,5 @@ export const communityRoutes: Routes<CommunityRoutes> = {
   Post: { path: 'posts/:id', load: () => import('@/screens/community/PostScreen') },
   PostEditor: { path: 'community/write', load: () => import('@/screens/community/PostEditorScreen') },
   PostSearch: { path: 'community/search', load: () => import('@/screens/community/PostSearchScreen') },
-  Blocks: { path: 'blocks', load: () => import('@/screens/community/BlocksScreen') },
+  Blocks: { path: 'blocked', load: () => import('@/screens/community/BlocksScreen') },
 };

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
 import { useInboxBell } from '@/libs/hooks/account/useInbox';
-import { useFeed } from '@/libs/hooks/community/usePosts';
+import { usePostList } from '@/libs/hooks/community/usePosts';
 import { useMe } from '@/libs/hooks/useMe';
 import { useCommonText } from '@/libs/i18n/common';
 import { useCommunityText } from '@/libs/i18n/community';
@@ -17,7 +17,7 @@ export default function FeedScreen({ navigation }: ScreenProps<'Tabs'>) {
   const format = useFormat();
   const { neighborhood } = useMe();
   const [filter, setFilter] = useState<FeedFilter>({ scope: 'neighborhood' });
-  const feed = useFeed(filter.scope, filter.stage);
+  const feed = usePostList(filter.scope, filter.stage);
   const everywhere = filter.scope === 'all';
 
   function write() {
