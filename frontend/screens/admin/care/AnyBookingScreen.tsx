@@ -12,7 +12,6 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useAnyBooking, useBookingContacts, useDecisions } from '@/libs/hooks/care/caregiver/useOperatorCare';
 import { useBookingView } from '@/libs/hooks/care/useBookingView';
 import { useCareAdminText } from '@/libs/i18n/careAdmin';
@@ -74,11 +73,7 @@ export default function AnyBookingScreen({ navigation, route }: ScreenProps<'Adm
             <MenuCard>
               {contacts.data ? (
                 (['parent', 'caregiver'] as const).map((side) => (
-                  <MenuRow
-                    key={side}
-                    label={t.parties[side]}
-                    value={<Text selectable>{contacts.data[side]}</Text>}
-                  />
+                  <MenuRow key={side} label={t.parties[side]} note={contacts.data[side]} />
                 ))
               ) : (
                 <MenuRow
@@ -90,7 +85,7 @@ export default function AnyBookingScreen({ navigation, route }: ScreenProps<'Adm
               <MenuRow
                 icon="person-outline"
                 label={record.title}
-                value={one.caregiver.nickname}
+                note={one.caregiver.nickname}
                 onPress={() => navigation.navigate('AdminCaregiver', { userId: one.caregiverId })}
               />
             </MenuCard>
