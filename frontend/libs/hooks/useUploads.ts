@@ -33,7 +33,7 @@ export function useUploads({ purpose, max, initial = [], onChange }: Options) {
 
   const joined = urls.join();
   const report = useEffectEvent(() => onChange?.(urls));
-  useEffect(() => report(), [joined]);
+  useEffect(() => void report(), [joined]);
 
   async function upload({ key, file }: Upload) {
     if (!file) return;
