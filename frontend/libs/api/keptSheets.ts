@@ -16,6 +16,7 @@ export interface KeptSheet extends CareSheet, Pick<Booking, 'startAt' | 'endAt' 
 }
 
 export const KEPT_SHEETS = ['keptSheets'];
+export const SHEET_SYNC = [...KEPT_SHEETS, 'sync'];
 
 /** A booking further ahead than this is kept only once it has been opened. */
 const KEEP_AHEAD = 7 * DAY;

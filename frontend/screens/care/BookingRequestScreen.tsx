@@ -1,11 +1,11 @@
 import { MAX_ASKED_AT_ONCE } from '@dodam/domain/rules/care/matching';
 import { AddressChooser } from '@/components/account/AddressChooser';
 import { EstimateCard } from '@/components/care/request/EstimateCard';
+import { SendBar } from '@/components/care/request/SendBar';
 import { WhenSection } from '@/components/care/request/WhenSection';
 import { WhoSection } from '@/components/care/request/WhoSection';
 import { PaymentMethodCard } from '@/components/money/PaymentMethodCard';
-import { Button } from '@/components/ui/Button';
-import { FormError, FormText } from '@/components/ui/Form';
+import { FormText } from '@/components/ui/Form';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -13,19 +13,16 @@ import { useBookingRequest, useRequestStart, type RequestStart } from '@/libs/ho
 import { useLeaveGuard } from '@/libs/hooks/useLeaveGuard';
 import { useFindingText } from '@/libs/i18n/care';
 import { useCommonText } from '@/libs/i18n/common';
-import { useFormat } from '@/libs/i18n/format';
 
 type Props = ScreenProps<'BookingRequest'>;
 
 function RequestForm({ start, route, navigation }: Props & { start: RequestStart }) {
   const t = useFindingText().request;
   const { optional } = useCommonText();
-  const f = useFormat();
   const request = useBookingRequest(start, route.params);
-  const { form, asked } = request;
+  const { form } = request;
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const [first, second] = start.caregivers;
-  const price = asked[0]?.expectedPrice;
 
   const send = request.send(({ id }) => {
     allowLeaving();
@@ -35,22 +32,19 @@ function RequestForm({ start, route, navigation }: Props & { start: RequestStart
   return (
     <Screen
       title={first && !second ? t.title(first.nickname) : t.titleSeveral(start.caregivers.length)}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={asked.length > 1 ? t.sendSeveral(asked.length) : price ? t.sendFor(f.won(price)) : t.send}
-            onPress={send}
-            disabled={!request.ready}
-            needsNetwork
-          />
-        </>
-      }
+      footer={<SendBar request={request} onSend={send} />}
     >
       <WhoSection choice={request.children} onCareCard={(id) => navigation.navigate('CareCard', { id })} />
-      <WhenSection times={request.free} value={request.time} onChange={request.setTime} />
+      <WhenSection request={request} />
       <EstimateCard request={request} />
-      <FormText control={form.control} name="notes" label={optional(t.notes)} hint={t.notesHint} multiline />
+      <FormText
+        control={form.control}
+        name="notes"
+        label={optional(t.notes)}
+        hint={t.notesHint}
+        rows={2}
+        multiline
+      />
       <AddressChooser title={t.where} choice={request.address}>
         <Text variant="small" color="muted">
           {t.addressPrivate}

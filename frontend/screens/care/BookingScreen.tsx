@@ -1,4 +1,3 @@
-import type { BookingAction } from '@dodam/domain/rules/care/bookingMoves';
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
 import { Details, History, Money, Outcome } from '@/components/care/booking/BookingFacts';
 import { AlsoAsked, BookingLinks, ContactButtons, NextSteps } from '@/components/care/booking/BookingLinks';
@@ -11,7 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useBookingMoves } from '@/libs/hooks/care/useBookingMoves';
 import { useAlsoAsked, useBooking } from '@/libs/hooks/care/useBookings';
-import { useBookingView } from '@/libs/hooks/care/useBookingView';
+import { isExit, useBookingView } from '@/libs/hooks/care/useBookingView';
 import { useCareLog } from '@/libs/hooks/care/useCareLog';
 import { useKeptSheets } from '@/libs/hooks/care/useKeptSheets';
 import { useBookingText } from '@/libs/i18n/care';
@@ -21,9 +20,6 @@ type Props = Pick<ScreenProps<'Booking'>, 'navigation'> & {
   unread: number;
   savedAt: number;
 };
-
-/** The ways out sit at the end of the page, away from the thumb. */
-const isExit = (action: BookingAction) => action === 'cancel' || action === 'reportProblem';
 
 function OneBooking({ answer, unread, savedAt, navigation }: Props) {
   const t = useBookingText();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { BookingCard } from '@/components/care/booking/BookingCard';
 import { MoveForms } from '@/components/care/booking/MoveForms';
+import { sides, SideTabs } from '@/components/care/booking/SideTabs';
 import { KeptSheetRows } from '@/components/care/session/KeptSheetRows';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,7 +13,6 @@ import { useKeptSheets } from '@/libs/hooks/care/useKeptSheets';
 import { useMe } from '@/libs/hooks/useMe';
 import { useBookingText } from '@/libs/i18n/care';
 
-const sides = ['parent', 'caregiver'] as const;
 const scopes = ['active', 'past'] as const;
 
 export default function BookingsScreen({ route, navigation }: ScreenProps<'Bookings'>) {
@@ -36,16 +36,7 @@ export default function BookingsScreen({ route, navigation }: ScreenProps<'Booki
           <>
             <KeptSheetRows sheets={sheets} onOpen={(id) => navigation.navigate('CareSheet', { id })} />
             {(hasWorked || side === 'caregiver') && (
-              <ChipRow>
-                {sides.map((as) => (
-                  <Chip
-                    key={as}
-                    label={t.sides[as]}
-                    selected={as === side}
-                    onPress={() => navigation.setParams({ as })}
-                  />
-                ))}
-              </ChipRow>
+              <SideTabs side={side} onChange={(as) => navigation.setParams({ as })} />
             )}
             <ChipRow>
               {scopes.map((name) => (

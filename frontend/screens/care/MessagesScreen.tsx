@@ -34,7 +34,7 @@ function Composer({ onSend }: { onSend: (body: string) => Promise<unknown> }) {
   return (
     <>
       <FormError control={form.control} />
-      <Row align="flex-start">
+      <Row>
         <Stack grow>
           <FormText control={form.control} name="body" label={t.label} hideLabel multiline rows={1} />
         </Stack>
@@ -53,7 +53,7 @@ export default function MessagesScreen({ route }: ScreenProps<'BookingMessages'>
     messageCount,
   } = useBooking(route.params.id);
   const { query, send } = useMessages(route.params.id, messageCount);
-  const other = booking?.[sideOf(booking, me.id) === 'parent' ? 'caregiver' : 'parent'].nickname ?? t.title;
+  const other = booking?.[sideOf(booking, me.id) === 'parent' ? 'caregiver' : 'parent'].nickname || t.title;
 
   const scroller = useRef<ScrollView>(null);
   const newest = query.data?.[0]?.id;

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { dial } from '@/libs/device/phone';
-import type { BookingView } from '@/libs/hooks/care/useBookingView';
+import { isExit, type BookingView } from '@/libs/hooks/care/useBookingView';
 import { useBookingText, useSessionText } from '@/libs/i18n/care';
 import { useFormat } from '@/libs/i18n/format';
 import type { CareWish } from '@/libs/utils/careTime';
@@ -17,6 +17,9 @@ interface Props {
   view: BookingView;
 }
 
+/** A deleted account has no nickname. */
+const stillWorks = (booking: Booking) => !booking.caregiverSuspended && booking.caregiver.nickname !== '';
+
 export function ContactButtons({
   view,
   unread,
@@ -25,9 +28,7 @@ export function ContactButtons({
   const t = useSessionText();
   const { phone } = view.other;
   // A move that waits for this person is the main button.
-  const main =
-    view.actions.every((action) => action === 'cancel' || action === 'reportProblem') &&
-    isActive(view.booking);
+  const main = view.actions.every(isExit) && isActive(view.booking);
   return (
     <Row align="stretch">
       {phone && (
@@ -68,7 +69,7 @@ export function NextSteps({ view: { booking, side, now }, alsoAsked, onAskOthers
   const sameTime = !done && endReason === 'payment_failed' && !timeObstacle(booking, now);
   return (
     <Row align="stretch">
-      {!booking.caregiverSuspended && (
+      {stillWorks(booking) && (
         <Button
           grow
           small
@@ -112,7 +113,7 @@ export function BookingLinks({
   const t = useBookingText();
   const { sheet } = useSessionText();
   const { booking, side, other } = view;
-  const hasProfile = side === 'parent' && !booking.caregiverSuspended;
+  const hasProfile = side === 'parent' && stillWorks(booking);
   if (!booking.sharedUntil && !hasProfile) return null;
   const unread = booking.children.some((child) => child.cardUnread);
   return (

@@ -14,40 +14,39 @@ import { CaregiverSummary } from './CaregiverSummary';
 import { SearchFilters } from './SearchFilters';
 import { WhenCard } from './WhenCard';
 
-function ResultCount({ search: { overview, span, picked, togglePicking, setTime } }: { search: CareSearch }) {
+function NearestTimes({ search: { overview, setTime } }: { search: CareSearch }) {
+  const t = useFindingText().search;
+  const f = useFormat();
+  if (!overview.data?.nearestTimes.length) return null;
+  return (
+    <Section title={t.nearest}>
+      <MenuCard>
+        {overview.data.nearestTimes.map((near) => (
+          <MenuRow
+            key={near.startAt}
+            icon="time-outline"
+            label={f.period(near.startAt, near.endAt)}
+            note={t.free(near.caregivers)}
+            onPress={() => setTime(careTimeOf(near))}
+          />
+        ))}
+      </MenuCard>
+    </Section>
+  );
+}
+
+function ResultCount({ search: { total, span, picked, togglePicking } }: { search: CareSearch }) {
   const t = useFindingText().search;
   const common = useCommonText();
-  const f = useFormat();
-  if (!overview.data) return null;
-  const { total, nearestTimes } = overview.data;
-  if (nearestTimes.length > 0) {
-    return (
-      <>
-        <Section title={t.nearest} />
-        <MenuCard>
-          {nearestTimes.map((near) => (
-            <MenuRow
-              key={near.startAt}
-              icon="time-outline"
-              label={f.period(near.startAt, near.endAt)}
-              note={t.free(near.caregivers)}
-              onPress={() => setTime(careTimeOf(near))}
-            />
-          ))}
-        </MenuCard>
-      </>
-    );
-  }
-  if (total === 0) return null;
+  if (!total) return null;
   const label = picked ? common.cancel : t.askSeveral(MAX_ASKED_AT_ONCE);
   return (
-    <>
-      <Section
-        title={span ? t.free(total) : t.nearby(total)}
-        action={total > 1 ? { label, onPress: togglePicking } : undefined}
-      />
+    <Section
+      title={span ? t.free(total) : t.nearby(total)}
+      action={total > 1 || picked ? { label, onPress: togglePicking } : undefined}
+    >
       {picked && <Banner>{t.choose(MAX_ASKED_AT_ONCE)}</Banner>}
-    </>
+    </Section>
   );
 }
 
@@ -81,7 +80,12 @@ export function SearchResults({ search, onOpen, children }: Props) {
     <EndlessList
       query={list}
       keyOf={({ userId }) => userId}
-      empty={<EmptyState {...nobody} />}
+      empty={
+        <>
+          <EmptyState {...nobody} />
+          <NearestTimes search={search} />
+        </>
+      }
       onRefresh={overview.refetch}
       header={
         <>

@@ -12,7 +12,7 @@ import { useFindingText } from '@/libs/i18n/care';
 import { useFormat } from '@/libs/i18n/format';
 import { spanOfTime, type CareTime } from '@/libs/utils/careTime';
 
-export interface TimeProps {
+interface TimeProps {
   value: CareTime;
   onChange: (value: CareTime) => void;
 }

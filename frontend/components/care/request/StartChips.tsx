@@ -18,9 +18,18 @@ export function StartChips({ label, times, value, onChange }: Props) {
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const index = value ? times.indexOf(value) : -1;
+  // A chip that was just tapped is in view, and must not slide from under the finger.
+  const tapped = useRef(-1);
   useEffect(() => {
-    if (index >= 0) scroller.current?.scrollTo({ x: (Math.max(0, index - LEAD) * width) / times.length });
+    if (index < 0 || index === tapped.current) return;
+    scroller.current?.scrollTo({ x: (Math.max(0, index - LEAD) * width) / times.length, animated: false });
   }, [index, width, times.length]);
+
+  function choose(time: string) {
+    tapped.current = times.indexOf(time);
+    onChange(time);
+  }
+
   return (
     <ScrollView
       ref={scroller}
@@ -32,7 +41,7 @@ export function StartChips({ label, times, value, onChange }: Props) {
     >
       <View role="radiogroup" aria-label={label} style={styles.row}>
         {times.map((time) => (
-          <Chip key={time} label={time} selected={time === value} onPress={() => onChange(time)} />
+          <Chip key={time} label={time} selected={time === value} onPress={() => choose(time)} />
         ))}
       </View>
     </ScrollView>

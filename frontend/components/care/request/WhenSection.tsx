@@ -1,21 +1,30 @@
 import { startTimes } from '@dodam/domain/rules/care/availability';
 import { koreanTime } from '@dodam/domain/rules/time';
-import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { offeredDays, type FreeTimes } from '@/libs/hooks/care/useCaregivers';
+import type { BookingRequest } from '@/libs/hooks/care/useBookingRequest';
+import { offeredDays } from '@/libs/hooks/care/useCaregivers';
 import { useFindingText } from '@/libs/i18n/care';
 import { DayPicker } from '../finding/DayPicker';
-import { LengthRow, StartField, type TimeProps } from '../finding/TimeFields';
+import { LengthRow, StartField } from '../finding/TimeFields';
 import { StartChips } from './StartChips';
 
 /** Free times as chips. The calendar and the time picker take any other time, which the server then judges. */
-export function WhenSection({ times: { free, missing }, value, onChange }: TimeProps & { times: FreeTimes }) {
+export function WhenSection({
+  request: {
+    free: { free, missing },
+    time: value,
+    setTime: onChange,
+    anyTime,
+    setAnyTime,
+  },
+}: {
+  request: BookingRequest;
+}) {
   const { when: t, request } = useFindingText();
-  const [anyTime, setAnyTime] = useState(false);
   const startsOn = (date: string) => startTimes(free, date, value.minutes).map(koreanTime);
   const starts = [...new Set(startsOn(value.date))].sort();
   return (

@@ -19,7 +19,8 @@ import { refundOnCancel } from '@dodam/domain/rules/care/prices';
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
 import { useState } from 'react';
 import { call, type Input } from '@/libs/api/client';
-import { refresh, setAnswer } from '@/libs/api/queryClient';
+import { SHEET_SYNC } from '@/libs/api/keptSheets';
+import { queryClient, refresh, setAnswer } from '@/libs/api/queryClient';
 import { useBookingText } from '@/libs/i18n/care';
 import { useFormat } from '@/libs/i18n/format';
 import { serverNow } from '@/libs/stores/clock';
@@ -45,6 +46,7 @@ async function show(moving: Promise<Booking>): Promise<void> {
     setAnswer(getBooking, { params: { id: moved.id } }, moved);
   } finally {
     void refresh(...outdated);
+    void queryClient.invalidateQueries({ queryKey: SHEET_SYNC });
   }
 }
 

@@ -62,6 +62,7 @@ export function useBookingRequest({ caregivers, earlier }: RequestStart, wish: C
   );
 
   const [picked, setTime] = useState<CareTime | undefined>(() => wishedTime(wish));
+  const [anyTime, setAnyTime] = useState(false);
   const minutes = earlier ? spanMinutes(earlier) : USUAL_MINUTES;
   const fits = (date: string) => startTimes(free.free, date, minutes).length > 0;
   const time = picked ?? {
@@ -116,5 +117,19 @@ export function useBookingRequest({ caregivers, earlier }: RequestStart, wish: C
 
   const settled = quotes.every(({ query }) => !query.isPending);
   const ready = settled && asked.length > 0 && !!payment.method;
-  return { children, address, payment, form, free, time, setTime, quotes, asked, ready, send };
+  return {
+    children,
+    address,
+    payment,
+    form,
+    free,
+    time,
+    setTime,
+    anyTime,
+    setAnyTime,
+    quotes,
+    asked,
+    ready,
+    send,
+  };
 }

@@ -14,10 +14,8 @@ import { useSheetFollowing } from './useKeptSheets';
 const PULSE_EVERY = 2 * SECOND;
 const LIST_EVERY = 15 * SECOND;
 
-export type BookingScope = 'active' | 'past';
-
 // A caregiver's list holds other families' addresses, which only `keptSheets` may store.
-export const useBookings = (as: BookingSide, scope: BookingScope) =>
+export const useBookings = (as: BookingSide, scope: 'active' | 'past') =>
   usePagedQuery(
     listBookings,
     { query: { as, scope } },

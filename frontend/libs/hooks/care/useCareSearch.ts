@@ -30,6 +30,7 @@ export function useCareSearch(instead?: Booking) {
   const list = usePagedQuery(searchCaregivers, { query: { ...wanted, ...filters, sort } }, options);
   // The count and the nearest times are the same on every page and in every order.
   const overview = useApiQuery(searchCaregivers, { query: { ...wanted, ...filters, limit: 1 } }, options);
+  const leftOut = instead?.caregiverId;
   const wish: CareWish = { ...wanted, ...(instead && { like: instead.id }) };
 
   return {
@@ -38,7 +39,10 @@ export function useCareSearch(instead?: Booking) {
     span,
     sort,
     filters,
-    list,
+    list: { ...list, data: list.data?.filter(({ userId }) => userId !== leftOut) },
+    total:
+      overview.data &&
+      overview.data.total - Number(list.data?.some(({ userId }) => userId === leftOut) ?? false),
     overview,
     wish,
     picked,

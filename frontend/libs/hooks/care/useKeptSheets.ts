@@ -8,6 +8,7 @@ import {
   keepSheetOf,
   KEPT_SHEETS,
   readKeptSheets,
+  SHEET_SYNC,
   syncKeptSheets,
   type KeptSheet,
 } from '@/libs/api/keptSheets';
@@ -39,7 +40,7 @@ export function useKeptSheetSync(): void {
   const { id, role } = useMe();
   useKeptSheets();
   useQuery({
-    queryKey: [...KEPT_SHEETS, 'sync', role],
+    queryKey: [...SHEET_SYNC, role],
     queryFn: () => syncKeptSheets(id, role !== 'parent').then(() => null),
     refetchInterval: 5 * MINUTE,
   });

@@ -42,7 +42,7 @@ const deadlines: Record<DeadlineKind, (at: string) => string> = {
   startCloses: (at) => `The session must be started by ${at}.`,
   autoComplete: (at) => `Unless it is completed sooner, it completes by itself on ${at}.`,
   refundNoShow: (at) => `Unless the no-show is disputed, it is refunded in full on ${at}.`,
-  escalate: (at) => `With no word from the parent by ${at}, Dodam looks into it.`,
+  escalate: (at) => `If it is still unconfirmed on ${at}, Dodam looks into it.`,
   reviewCloses: (at) => `You can write a review until ${at}.`,
 };
 
@@ -103,6 +103,7 @@ export const en = {
     problem: 'Problem open',
   },
   title: 'Booking',
+  formerMember: 'Former member',
   statuses: {
     requested: 'Requested',
     accepted: 'Accepted',

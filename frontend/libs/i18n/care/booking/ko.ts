@@ -16,6 +16,7 @@ export const ko: typeof en = {
     problem: '문제 확인 중',
   },
   title: '돌봄 예약',
+  formerMember: '탈퇴한 회원',
   statuses: {
     requested: '요청됨',
     accepted: '예약 확정',
@@ -78,7 +79,7 @@ export const ko: typeof en = {
     startCloses: (at) => `${at}까지 돌봄을 시작해야 해요.`,
     autoComplete: (at) => `완료하지 않으면 ${at}에 자동으로 완료돼요.`,
     refundNoShow: (at) => `이의 제기가 없으면 ${at}에 전액 환불돼요.`,
-    escalate: (at) => `${at}까지 부모님 확인이 없으면 도담이 확인해요.`,
+    escalate: (at) => `${at}까지 확인되지 않으면 도담이 살펴봐요.`,
     reviewCloses: (at) => `${at}까지 후기를 쓸 수 있어요.`,
   },
   events: {
