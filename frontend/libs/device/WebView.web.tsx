@@ -11,6 +11,13 @@ interface Props {
 const bridge = () =>
   `<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, ${JSON.stringify(location.origin)}) }</script>`;
 
+// The frame inherits the page's content security policy, which runs an inline script only with the page's nonce.
+const permitted = (html: string) =>
+  html.replaceAll(
+    '<script>',
+    `<script nonce="${document.querySelector<HTMLElement>('script[nonce]')?.nonce}">`,
+  );
+
 /**
  * What Metro gives the post editor for `react-native-webview` in a browser. The frame has no origin, so
  * nothing in it can reach the app's page or its tokens.
@@ -35,7 +42,7 @@ export function WebView({ source, accessibilityLabel, onLoad, onMessage, ref }: 
       ref={frame}
       title={accessibilityLabel}
       sandbox="allow-scripts"
-      srcDoc={source.html.replace('<head>', `<head>${bridge()}`)}
+      srcDoc={permitted(source.html.replace('<head>', `<head>${bridge()}`))}
       onLoad={onLoad}
       style={{ flex: 1, width: '100%', border: 0 }}
     />

@@ -1,16 +1,17 @@
+import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 /**
- * The post editor's sandboxed frame inherits this policy, and its script is inline.
+ * The post editor's sandboxed frame inherits this policy: its inline script has the page's nonce, and evaluates commands.
  * A card page passes through its issuer's own sites, so any https page may be framed.
  */
-const pagePolicy = (processorOrigin = '') =>
+const pagePolicy = (nonce: string, processorOrigin = '') =>
   [
     "default-src 'self'",
-    "script-src 'self' 'unsafe-inline'",
+    `script-src 'self' 'unsafe-eval' 'nonce-${nonce}'`,
     "style-src 'self' 'unsafe-inline'",
     ...['img-src', 'font-src', 'connect-src'].map((kind) => `${kind} 'self' data: blob:`),
     `frame-src 'self' blob: https: ${processorOrigin}`,
@@ -35,11 +36,12 @@ export async function serveWebApp(
       const lasting = /^(_expo|assets)\//.test(path);
       return response.sendFile(path, lasting ? { maxAge: '1y', immutable: true } : { maxAge: 0 });
     }
+    const nonce = randomBytes(16).toString('base64');
     const page = await readFile(join(root, 'index.html'), 'utf8');
     return response
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')
-      .header('content-security-policy', pagePolicy(processorOrigin))
-      .send(page);
+      .header('content-security-policy', pagePolicy(nonce, processorOrigin))
+      .send(page.replaceAll('<script', `<script nonce="${nonce}"`));
   });
 }
