@@ -1,0 +1,4 @@
+import { describe } from 'vitest';
+import { keyRotationSuite } from './keys.suite';
+
+describe('key rotation', keyRotationSuite);
