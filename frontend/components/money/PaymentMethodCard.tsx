@@ -1,3 +1,4 @@
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RadioRows } from '@/components/ui/Choices';
 import { QueryView } from '@/components/ui/QueryView';
@@ -6,6 +7,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { PaymentChoice } from '@/libs/hooks/money/usePaymentChoice';
 import { useCommonText } from '@/libs/i18n/common';
+import { AddCardPage } from './AddCardPage';
 
 export function PaymentMethodCard({ choice }: { choice: PaymentChoice }) {
   const t = useCommonText();
@@ -26,7 +28,11 @@ export function PaymentMethodCard({ choice }: { choice: PaymentChoice }) {
             )
           }
         </QueryView>
+        {choice.add && (
+          <Button needsNetwork variant="secondary" icon="add" label={t.addCard} onPress={choice.add} />
+        )}
       </Section>
+      {choice.pageUrl && <AddCardPage url={choice.pageUrl} onClose={choice.stopAdding} />}
     </Card>
   );
 }

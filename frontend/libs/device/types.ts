@@ -30,3 +30,8 @@ export interface DateTimeInputProps {
 }
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+
+export interface OutsidePageProps {
+  url: string;
+  title: string;
+}

@@ -34,6 +34,7 @@ export const en = {
   uploading: 'Uploading',
   uploadAgain: (what: string) => `Upload ${what} again`,
   payWith: 'Pay with',
+  addCard: 'Add a card',
   noPaymentMethod: 'You have no way to pay yet.',
   offline: "You're offline.",
   savedAt: (time: string) => `Showing what we saved at ${time}.`,

@@ -34,6 +34,7 @@ export const ko: typeof en = {
   uploading: '올리는 중',
   uploadAgain: (what) => `${what} 다시 올리기`,
   payWith: '결제 수단',
+  addCard: '카드 추가',
   noPaymentMethod: '아직 등록된 결제 수단이 없어요.',
   offline: '오프라인 상태예요.',
   savedAt: (time) => `${time}에 저장한 내용을 보여 드려요.`,
