@@ -7,8 +7,8 @@ import { useApiMutation, useApiQuery } from '../useApi';
 export type PaymentChoice = ReturnType<typeof usePaymentChoice>;
 
 /** The state of `PaymentMethodCard`. `method` is the first one until the person picks or adds another. */
-export function usePaymentChoice() {
-  const [chosen, choose] = useState<string>();
+export function usePaymentChoice(initial?: string | null) {
+  const [chosen, choose] = useState(initial);
   const [adding, setAdding] = useState<{ url: string; known: string[] }>();
   // The processor's page tells the app nothing, so a new card is noticed in the list.
   const query = useApiQuery(listPaymentMethods, {}, { refetchInterval: adding && 2 * SECOND });
