@@ -41,6 +41,12 @@ export const tap = (...target: Parameters<typeof control>) => control(...target)
 export const fill = (page: Page | Locator, label: string | RegExp, value: string) =>
   page.getByLabel(label).and(page.locator('input, textarea')).filter({ visible: true }).last().fill(value);
 
+/** A sign-in as the web app keeps it in local storage. */
+export const storedSignIn = ({ user, ...tokens }: Record<string, unknown>) => [
+  { name: 'dodam.secret.tokens', value: JSON.stringify(tokens) },
+  { name: 'dodam.data.user', value: JSON.stringify(user) },
+];
+
 /** A demo and a browser for the tests of one file. A test fails if its pages log an error. */
 export function useDemo(...flags: string[]) {
   let browser: Browser;
@@ -49,10 +55,6 @@ export function useDemo(...flags: string[]) {
 
   /** A phone of its own, signed in as `person` unless that is left out. */
   async function open(person?: Person, { language = 'en', path = '/', ...options }: Opening = {}) {
-    const stored = async ({ user, ...tokens }) => [
-      { name: 'dodam.secret.tokens', value: JSON.stringify(tokens) },
-      { name: 'dodam.data.user', value: JSON.stringify(user) },
-    ];
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       locale: language === 'ko' ? 'ko-KR' : 'en-US',
@@ -60,7 +62,7 @@ export function useDemo(...flags: string[]) {
       timezoneId: 'America/Los_Angeles',
       storageState: person && {
         cookies: [],
-        origins: [{ origin: server.origin, localStorage: await stored(await person.session()) }],
+        origins: [{ origin: server.origin, localStorage: storedSignIn(await person.session()) }],
       },
       ...options,
     });
