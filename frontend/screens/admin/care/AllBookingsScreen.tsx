@@ -5,7 +5,6 @@ import { StatusFilter } from '@/components/admin/care/StatusFilter';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
-import { keyOf } from '@/libs/api/queryClient';
 import { useAllBookings } from '@/libs/hooks/care/caregiver/useOperatorCare';
 import { useBookingText } from '@/libs/i18n/care';
 import { useCareAdminText } from '@/libs/i18n/careAdmin';

@@ -9,7 +9,6 @@ import { EndlessList } from '@/components/ui/EndlessList';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { keyOf } from '@/libs/api/queryClient';
 import { useAllPayouts, useRetryPayout } from '@/libs/hooks/care/caregiver/useOperatorCare';
 import { useCareAdminText } from '@/libs/i18n/careAdmin';
 import { useEarningsText } from '@/libs/i18n/earnings';

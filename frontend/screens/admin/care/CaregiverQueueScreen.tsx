@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
-import { keyOf } from '@/libs/api/queryClient';
 import { useCaregiverQueue } from '@/libs/hooks/care/caregiver/useOperatorCare';
 import { useCareAdminText } from '@/libs/i18n/careAdmin';
 import { useCaregiverText } from '@/libs/i18n/caregiver';

@@ -2,7 +2,6 @@ import { BookingSummary } from '@/components/admin/care/BookingSummary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
-import { keyOf } from '@/libs/api/queryClient';
 import { useAllBookings } from '@/libs/hooks/care/caregiver/useOperatorCare';
 import { useCareAdminText } from '@/libs/i18n/careAdmin';
 

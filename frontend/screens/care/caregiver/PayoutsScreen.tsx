@@ -3,7 +3,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
-import { keyOf } from '@/libs/api/queryClient';
 import { usePayouts } from '@/libs/hooks/care/caregiver/useEarnings';
 import { useEarningsText } from '@/libs/i18n/earnings';
 

@@ -2,7 +2,6 @@ import { EarningList } from '@/components/care/caregiver/EarningRows';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
-import { keyOf } from '@/libs/api/queryClient';
 import { useEarningLines } from '@/libs/hooks/care/caregiver/useEarnings';
 import { useEarningsText } from '@/libs/i18n/earnings';
 
