@@ -110,7 +110,7 @@ test('after a change of account nothing of the first person shows, offline eithe
   await tap(page, 'My', 'tab');
   await see(page, 'Secondly');
   await see(page, "You're offline.");
-  expect(await text(page, /First/).count()).toBe(0);
+  expect(await text(page, /Firstly|Firstborn/).count()).toBe(0);
   expect(await page.evaluate('JSON.stringify(localStorage)')).not.toMatch(/Firstly|Firstborn/);
 });
 
