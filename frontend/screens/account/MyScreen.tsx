@@ -78,14 +78,14 @@ export default function MyScreen({ navigation }: ScreenProps<'Tabs'>) {
       )}
       {comingUp.data && <ComingUpCard {...comingUp.data} onOpen={openLink} />}
       <MenuCard>
-        <MenuRow icon="receipt-outline" label={my.orders} onPress={() => openLink('/orders')} />
+        <MenuRow icon="receipt-outline" label={my.orders} onPress={() => navigation.navigate('Orders')} />
         <MenuRow
           icon="calendar-outline"
           label={my.bookings}
           value={waiting > 0 && <Badge>{waiting}</Badge>}
           onPress={() => navigation.navigate('Bookings')}
         />
-        <MenuRow icon="heart-outline" label={my.saved} onPress={() => openLink('/saved')} />
+        <MenuRow icon="heart-outline" label={my.saved} onPress={() => navigation.navigate('Saved')} />
         <MenuRow
           icon="people-outline"
           label={savedCaregivers}
@@ -99,7 +99,7 @@ export default function MyScreen({ navigation }: ScreenProps<'Tabs'>) {
         <MenuRow
           icon="sparkles-outline"
           label={me.role === 'caregiver' ? my.caregiving : my.earn}
-          onPress={() => openLink('/caregiver')}
+          onPress={() => navigation.navigate('CaregiverHome')}
         />
         {me.role === 'admin' && (
           <MenuRow

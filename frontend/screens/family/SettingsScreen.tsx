@@ -8,7 +8,6 @@ import { useAccountText } from '@/libs/i18n/account';
 import { useFamilyText } from '@/libs/i18n/family';
 import { usePolicyText } from '@/libs/i18n/policies';
 import { confirm } from '@/libs/stores/dialog';
-import { openLink } from '@/libs/stores/link';
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const t = useFamilyText();
@@ -36,7 +35,11 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
           onPress={() => navigation.navigate('NoticeSettings')}
         />
         <LanguageRow />
-        <MenuRow icon="ban-outline" label={t.settings.blocked} onPress={() => openLink('/blocked')} />
+        <MenuRow
+          icon="ban-outline"
+          label={t.settings.blocked}
+          onPress={() => navigation.navigate('Blocks')}
+        />
       </MenuCard>
       <MenuCard>
         {Object.entries(pages).map(([name, { title }]) => (

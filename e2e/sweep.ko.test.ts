@@ -1,0 +1,3 @@
+import { sweepIn } from './support/sweep';
+
+sweepIn('ko');
