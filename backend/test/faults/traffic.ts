@@ -72,7 +72,7 @@ export function trafficOf(world: World, cast: Cast) {
     if (order?.status !== 'paid') return false;
 
     if (dice.chance(0.1)) await act('orders', buyer, `${path}/cancel`);
-    else if (dice.chance(0.1)) {
+    else if (dice.below(10) === 0) {
       await act('orders', cast.owner, `/admin${path}/ship`, { carrier: 'Post', trackingNumber: '1' });
       await act('orders', cast.owner, `/admin${path}/deliver`);
       if (dice.chance(0.5)) await act('orders', cast.owner, `/admin${path}/refund`, { reason: 'Broken' });
