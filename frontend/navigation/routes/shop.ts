@@ -14,6 +14,14 @@ export type ShopRoutes = {
   Orders: undefined;
   Order: { id: string };
   Return: { id: string };
+  AdminProducts: undefined;
+  AdminProduct: { id: string } | undefined;
+  AdminDeals: undefined;
+  AdminDeal: { productId: string; id?: string };
+  AdminOrders: undefined;
+  AdminOrder: { id: string };
+  AdminReturns: undefined;
+  AdminRefunds: undefined;
 };
 
 export const shopRoutes: Routes<ShopRoutes> = {
@@ -31,4 +39,15 @@ export const shopRoutes: Routes<ShopRoutes> = {
   Orders: { path: 'orders', load: () => import('@/screens/shop/OrdersScreen') },
   Order: { path: 'orders/:id', load: () => import('@/screens/shop/OrderScreen') },
   Return: { path: 'orders/:id/return', load: () => import('@/screens/shop/ReturnScreen') },
+  AdminProducts: { path: 'admin/products', load: () => import('@/screens/shop/operator/AllProductsScreen') },
+  AdminProduct: { path: 'admin/product', load: () => import('@/screens/shop/operator/ProductEditorScreen') },
+  AdminDeals: { path: 'admin/deals', load: () => import('@/screens/shop/operator/AllDealsScreen') },
+  AdminDeal: {
+    path: 'admin/products/:productId/deal',
+    load: () => import('@/screens/shop/operator/DealEditorScreen'),
+  },
+  AdminOrders: { path: 'admin/orders', load: () => import('@/screens/shop/operator/AllOrdersScreen') },
+  AdminOrder: { path: 'admin/orders/:id', load: () => import('@/screens/shop/operator/AnyOrderScreen') },
+  AdminReturns: { path: 'admin/returns', load: () => import('@/screens/shop/operator/ReturnsScreen') },
+  AdminRefunds: { path: 'admin/refunds', load: () => import('@/screens/shop/operator/RefundsScreen') },
 };

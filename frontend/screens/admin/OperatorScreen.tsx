@@ -9,6 +9,7 @@ import { useDeskSummary } from '@/libs/hooks/admin/useDesk';
 import { useAccountText } from '@/libs/i18n/account';
 import { useDeskText } from '@/libs/i18n/desk';
 import { openLink } from '@/libs/stores/link';
+import { ShopMenu } from '@/screens/shop/operator/ShopMenu';
 import { CareMenu } from './care/CareMenu';
 
 const TILES: Tile[] = [
@@ -32,6 +33,7 @@ export default function OperatorScreen({ navigation: { navigate } }: ScreenProps
       <QueryView query={summary}>
         {(data) => <DeskOverview summary={data} tiles={TILES} onOpen={openLink} />}
       </QueryView>
+      <ShopMenu />
       <CareMenu />
       <Section title={desk.home.tools}>
         <MenuCard>

@@ -4,13 +4,13 @@ import { canAskReturn, returnMoves } from '@dodam/domain/rules/shop/returns';
 import type { Order, OrderLine } from '@dodam/domain/schemas/shop/orders';
 import { useState } from 'react';
 import { PaymentMethodCard } from '@/components/money/PaymentMethodCard';
+import { AwaitedScreen } from '@/components/shop/AwaitedScreen';
 import { LineRow } from '@/components/shop/orders/LineRow';
 import { OrderProgress } from '@/components/shop/orders/OrderProgress';
 import { PaymentNotice } from '@/components/shop/orders/PaymentNotice';
 import { Receipt } from '@/components/shop/orders/Receipt';
 import { ReturnCard } from '@/components/shop/orders/ReturnCard';
 import { Button } from '@/components/ui/Button';
-import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePaymentChoice } from '@/libs/hooks/money/usePaymentChoice';
@@ -36,11 +36,7 @@ export default function OrderScreen({ route, navigation }: Props) {
         navigation={navigation}
       />
     );
-  return (
-    <Screen title={t.order.title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <AwaitedScreen title={t.order.title} query={query} />;
 }
 
 function OrderPage({

@@ -1,13 +1,13 @@
 import { MAX_REVIEW_PHOTOS } from '@dodam/domain/rules/shop/catalog';
 import { productReviewInput, type ProductReview } from '@dodam/domain/schemas/shop/reviews';
 import { useController } from 'react-hook-form';
+import { AwaitedScreen } from '@/components/shop/AwaitedScreen';
 import { PhotoRow } from '@/components/ui/Attachments';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormError, FormText } from '@/components/ui/Form';
 import { Stack } from '@/components/ui/Layout';
 import { Picture } from '@/components/ui/Picture';
-import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { StarInput } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
@@ -29,11 +29,7 @@ export default function ProductReviewEditorScreen({ route: { params } }: ScreenP
   const review = standing.data?.review ?? null;
   // A saved copy may predate the person's review, and the form would start from that.
   if (standing.data && standing.isFetchedAfterMount) return <Editor productId={params.id} review={review} />;
-  return (
-    <Screen title={t.write}>
-      <QueryView query={{ ...standing, data: undefined }}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <AwaitedScreen title={t.write} query={standing} />;
 }
 
 function Editor({ productId, review }: { productId: string; review: ProductReview | null }) {

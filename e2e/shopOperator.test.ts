@@ -1,0 +1,87 @@
+import { expect, test } from 'vitest';
+import { control, fill, see, shoot, tap, useDemo } from './support/app';
+import { shopOf } from './support/shop';
+
+const demo = useDemo('--empty');
+const shop = shopOf(demo);
+
+test('the operator lists a product with an option, and puts it on a deal', async () => {
+  const operator = await demo.operator();
+  const page = await demo.open(operator, { path: '/admin' });
+  await tap(page, /^Products/);
+  await tap(page, 'New product');
+  await tap(page, 'Save');
+  await see(page, 'Not saved');
+  await fill(page, /^Title$/, 'Rain boots');
+  await fill(page, /^Price/, '25,000');
+  await tap(page, 'Clothes', 'radio');
+  await shoot(page, 'operator-product');
+  await tap(page, 'Add an option');
+  await fill(page, /^Option name$/, '130 mm');
+  await fill(page, /^Extra price/, '2000');
+  await fill(page, /^Stock$/, '5');
+  await tap(page, 'Save');
+  await tap(page, /Rain boots.*Stock 5/);
+
+  await tap(page, 'New deal');
+  await fill(page, 'Deal price', '26000');
+  await tap(page, 'Save');
+  await see(page, 'A deal price must be below the list price');
+  await fill(page, 'Deal price', '19000');
+  await see(page, '₩27,000');
+  await shoot(page, 'operator-deal');
+  await tap(page, 'Save');
+  await see(page, 'Deal saved');
+  expect((await operator.get('/deals/active')).items).toMatchObject([{ dealPrice: 19_000, perUserLimit: 2 }]);
+
+  await demo.visit(page, '/admin/deals');
+  await tap(page, /Rain boots/);
+  await see(page, 'only its end can change');
+  await tap(page, 'End this deal');
+  await see(page, 'The list price applies at once');
+  await tap(page, 'End this deal');
+  await see(page, 'No deals are live or planned');
+});
+
+test('saving a product leaves alone the stock that was sold meanwhile', async () => {
+  const [product, buyer] = await Promise.all([shop.product({ stock: 20 }), demo.member()]);
+  const page = await demo.open(await demo.operator(), { path: `/admin/product?id=${product.id}` });
+  await fill(page, /^Title$/, 'A better title');
+  await fill(page, 'Add to the 20 in stock', '-1');
+  await shop.paidOrder(buyer, product.id, 6);
+  await tap(page, 'Save');
+  await see(page, 'Product saved');
+  expect(await shop.stockOf(product.id)).toBe(13);
+});
+
+test('an order is shipped, then refunded as lost', async () => {
+  const [product, buyer] = await Promise.all([shop.product(), demo.member()]);
+  const order = await shop.paidOrder(buyer, product.id);
+  const page = await demo.open(await demo.operator(), { path: '/admin/orders' });
+  await tap(page, order.number);
+  await tap(page, 'Mark as shipped');
+  await fill(page, 'Carrier', 'CJ');
+  await fill(page, 'Tracking number', '0012-3456');
+  await tap(page, 'Mark as shipped');
+  await see(page, 'CJ · tracking 0012-3456');
+  await tap(page, 'Refund this order');
+  await see(page, 'The buyer gets ₩28,000 back');
+  await tap(page, 'Refund this order');
+  await see(page, 'The parcel was lost');
+  expect(await shop.statusesOf(buyer)).toEqual(['refunded']);
+});
+
+test('a recall stops the sale and shows on the order', async () => {
+  const [product, buyer] = await Promise.all([shop.product(), demo.member()]);
+  const order = await shop.paidOrder(buyer, product.id);
+  const page = await demo.open(await demo.operator(), { path: `/admin/product?id=${product.id}` });
+  await tap(page, 'Recall this product');
+  await fill(page, 'What is wrong', 'The cap can come off. Stop using it.');
+  await tap(page, 'Recall this product');
+  await see(page, 'Product saved');
+
+  const phone = await demo.open(buyer, { path: `/orders/${order.id}` });
+  await see(phone, 'The cap can come off');
+  await control(phone, product.title).click();
+  await see(phone, 'This product is no longer sold');
+});

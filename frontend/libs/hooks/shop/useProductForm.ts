@@ -1,0 +1,101 @@
+import { MAX_PRODUCT_IMAGES } from '@dodam/domain/rules/shop/catalog';
+import { productChange, productInput } from '@dodam/domain/schemas/shop/editing';
+import type { Product } from '@dodam/domain/schemas/shop/products';
+import { z } from 'zod';
+import { useApiForm } from '@/libs/hooks/useApiForm';
+import { useLeaveGuard } from '@/libs/hooks/useLeaveGuard';
+import { useScreenState } from '@/libs/hooks/useScreenState';
+import { useUploads } from '@/libs/hooks/useUploads';
+import { useShopOperatorText } from '@/libs/i18n/shop/operator';
+import { askText } from '@/libs/stores/dialog';
+import { toast } from '@/libs/utils/toast';
+import { useProductEdits } from './useCatalogEditing';
+
+const { stock, options: newOptions } = productInput.shape;
+const { stockChange } = productChange.shape;
+const option = newOptions.unwrap().element;
+
+// An empty number field holds null, where the API leaves the member out.
+const counts = { stock: stock.nullable(), stockChange: stockChange.nullable() };
+const schema = productInput.extend({
+  ...counts,
+  options: z.array(
+    option.extend({
+      ...counts,
+      optionId: z.string().optional(),
+      extraPrice: option.shape.extraPrice.nullable(),
+    }),
+  ),
+});
+
+export type ProductValues = z.input<typeof schema>;
+
+function valuesOf(product: Product | undefined) {
+  if (!product) return { title: '', category: '', active: true, curated: true, allergens: null, options: [] };
+  const options = product.options.map(({ id, label, labelEn, extraPrice }) => ({
+    optionId: id,
+    label,
+    labelEn,
+    extraPrice,
+  }));
+  return { ...product, stock: undefined, options };
+}
+
+/** Stock that exists is only ever added to or taken from, so a save never undoes a sale made meanwhile. */
+function bodyOf(values: ProductValues, images: string[]) {
+  const { stock: units, stockChange: change, options, ...fields } = schema.parse(values);
+  const plain = options.length === 0;
+  return {
+    ...fields,
+    images,
+    ...(plain && { stock: units ?? undefined, stockChange: change ?? undefined }),
+    options: options.map(({ optionId, ...row }) => ({
+      ...row,
+      id: optionId,
+      extraPrice: row.extraPrice ?? 0,
+      stock: row.stock ?? undefined,
+      stockChange: row.stockChange ?? undefined,
+    })),
+  };
+}
+
+export function useProductForm(product: Product | undefined) {
+  const { products: t } = useShopOperatorText();
+  const { goBack } = useScreenState();
+  const edits = useProductEdits();
+  const form = useApiForm(schema, valuesOf(product));
+  const pictures = useUploads({ purpose: 'product', max: MAX_PRODUCT_IMAGES, initial: product?.images });
+  const allowLeaving = useLeaveGuard(
+    form.formState.isDirty || pictures.urls.join() !== (product?.images ?? []).join(),
+  );
+
+  function leave() {
+    allowLeaving();
+    toast(t.saved);
+    goBack?.();
+  }
+
+  return {
+    control: form.control,
+    refused: form.formState.isSubmitted && Object.keys(form.formState.errors).length > 0,
+    pictures,
+    save: form.submit(async (values) => {
+      const body = bodyOf(values, pictures.urls);
+      await (product ? edits.change({ params: { id: product.id }, body }) : edits.create({ body }));
+      leave();
+    }),
+    async recall(id: string) {
+      const field = { label: t.recallNotice, maxLength: 500 };
+      const notice = await askText({
+        title: t.recall,
+        message: t.recallCost,
+        action: t.recall,
+        danger: true,
+        field,
+      });
+      if (notice === null) return;
+      await edits.recall({ params: { id }, body: { notice } });
+      leave();
+    },
+  };
+}

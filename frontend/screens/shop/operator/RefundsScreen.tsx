@@ -1,0 +1,69 @@
+import type { OwedRefund } from '@dodam/domain/schemas/money/payments';
+import { clsx } from 'clsx';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { EndlessList } from '@/components/ui/EndlessList';
+import { Row } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useOwedRefunds, useRetryRefund } from '@/libs/hooks/shop/useFulfilment';
+import { useFormat } from '@/libs/i18n/format';
+import { useOrderText } from '@/libs/i18n/shop/buying';
+import { useShopOperatorText } from '@/libs/i18n/shop/operator';
+import { toast } from '@/libs/utils/toast';
+
+export default function RefundsScreen({ navigation }: ScreenProps<'AdminRefunds'>) {
+  const { refunds: t } = useShopOperatorText();
+  const { resume } = useOrderText().cart;
+  const format = useFormat();
+  const retry = useRetryRefund();
+
+  async function sendAgain(id: string) {
+    const { status } = await retry({ params: { id } });
+    toast(status === 'paid' ? t.paid : t.stillOwed);
+  }
+
+  const renderItem = ({ id, amount, subjectType, subjectId, failures, createdAt, retryAt }: OwedRefund) => (
+    <Card>
+      <Row justify="space-between" wrap>
+        <Text variant="heading">{format.won(amount)}</Text>
+        <Badge tone={failures > 0 ? 'error' : 'warning'}>
+          {failures > 0 ? t.failed(failures) : t.pending}
+        </Badge>
+      </Row>
+      <Text variant="small" color="muted">
+        {clsx(
+          t.subjects[subjectType],
+          '·',
+          format.dateTime(createdAt),
+          retryAt && `· ${t.nextTry(format.dateTime(retryAt))}`,
+        )}
+      </Text>
+      <Row align="stretch">
+        {subjectType === 'order' && (
+          <Button
+            grow
+            small
+            variant="secondary"
+            label={resume}
+            onPress={() => navigation.navigate('AdminOrder', { id: subjectId })}
+          />
+        )}
+        <Button grow small needsNetwork label={t.retry} onPress={() => sendAgain(id)} />
+      </Row>
+    </Card>
+  );
+
+  return (
+    <Screen wide title={t.title} scroll={false}>
+      <EndlessList
+        query={useOwedRefunds()}
+        keyOf={({ id }) => id}
+        renderItem={renderItem}
+        empty={<EmptyState icon="checkmark-done-outline" title={t.none} note={t.noneHint} />}
+      />
+    </Screen>
+  );
+}
