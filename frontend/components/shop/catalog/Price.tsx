@@ -1,6 +1,5 @@
 import { percentOff } from '@dodam/domain/rules/shop/prices';
-import { StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/Layout';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/libs/i18n/format';
 import { space } from '@/styles/theme';
@@ -16,7 +15,7 @@ export function Price({ unitPrice, listPrice, variant = 'subheading' }: Props) {
   const { won } = useFormat();
   const percent = percentOff(listPrice, unitPrice);
   return (
-    <Row wrap align="baseline" gap="none" style={styles.row}>
+    <View style={styles.row}>
       {percent > 0 && (
         <Text variant={variant} weight="bold" color="rose">
           {percent}%
@@ -30,8 +29,16 @@ export function Price({ unitPrice, listPrice, variant = 'subheading' }: Props) {
           {won(listPrice)}
         </Text>
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: space.xs } });
+const styles = StyleSheet.create({
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.xs,
+  },
+});

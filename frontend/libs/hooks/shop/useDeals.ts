@@ -10,6 +10,7 @@ import { call } from '@/libs/api/client';
 import { refresh, setAnswer } from '@/libs/api/queryClient';
 import { useShopText } from '@/libs/i18n/shop/browsing';
 import { toast } from '@/libs/utils/toast';
+import { askForPush } from '../family/usePush';
 import { useApiQuery, usePagedQuery } from '../useApi';
 import { useClockValue } from '../useClock';
 import { useAtInstant } from './useAtInstant';
@@ -56,7 +57,9 @@ export function useDealReminders() {
         {},
         await call(wanted ? addDealReminder : removeDealReminder, { params: { id } }),
       );
-      if (wanted) toast(t.deals.reminded);
+      if (!wanted) return;
+      toast(t.deals.reminded);
+      void askForPush();
     },
   };
 }

@@ -9,6 +9,7 @@ import {
 } from '@dodam/domain/endpoints/shop/interests';
 import { useShopText } from '@/libs/i18n/shop/browsing';
 import { toast } from '@/libs/utils/toast';
+import { askForPush } from '../family/usePush';
 import { useApiMutation, useApiQuery } from '../useApi';
 
 export const useProductStanding = (id: string) =>
@@ -31,7 +32,13 @@ export function useSaveHeart(id: string, savedOnServer: boolean) {
 export function useRestockAlert() {
   const t = useShopText();
   const refreshes = [getProductStanding, getCart];
-  const add = useApiMutation(addRestockAlert, { refreshes, onSuccess: () => toast(t.restock.asked) });
+  const add = useApiMutation(addRestockAlert, {
+    refreshes,
+    onSuccess() {
+      toast(t.restock.asked);
+      void askForPush();
+    },
+  });
   const remove = useApiMutation(removeRestockAlert, { refreshes });
   return (id: string, optionId: string | null, wanted: boolean) =>
     (wanted ? add : remove).mutateAsync({ params: { id }, query: { optionId } });
