@@ -1,5 +1,6 @@
 import { HOUR, millis, SECOND } from '@dodam/domain/rules/time';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { activeKeys, deriveKey, type Keyring } from './cipher';
 
 const ACCESS_LIFETIME = HOUR;
@@ -12,7 +13,6 @@ function signedClaims<Claims extends Record<string, unknown>>(keyring: Keyring, 
       key: deriveKey(key, use),
       algorithms: ['HS256'],
       ignoreExpiration: true,
-      cache: 10_000,
     }),
   );
   return {
@@ -30,14 +30,20 @@ function signedClaims<Claims extends Record<string, unknown>>(keyring: Keyring, 
   };
 }
 
+type AccessClaims = { sub: string; sid: string; exp: number };
+
 export function createTokens(keyring: Keyring) {
-  const access = signedClaims<{ sub: string; sid: string; exp: number }>(keyring, 'access tokens');
+  const access = signedClaims<AccessClaims>(keyring, 'access tokens');
+  // Each call's token is read for its rate limit and for its sign-in. The library's cache would hash it both times.
+  const verified = new LRUCache<string, AccessClaims>({ max: 10_000 });
   return {
     signAccess: (userId: string, sessionId: string, now: Date): string =>
       access.sign({ sub: userId, sid: sessionId, exp: Math.floor((millis(now) + ACCESS_LIFETIME) / SECOND) }),
     sessionOf(token: string, now: Date): string | undefined {
-      const claims = access.read(token);
-      return claims && millis(now) < claims.exp * SECOND ? claims.sid : undefined;
+      const claims = verified.get(token) ?? access.read(token);
+      if (!claims) return undefined;
+      verified.set(token, claims);
+      return millis(now) < claims.exp * SECOND ? claims.sid : undefined;
     },
     refresh: signedClaims<{ sid: string; generation: number }>(keyring, 'refresh tokens'),
   };

@@ -13,9 +13,18 @@ export class Reply {
   ) {}
 }
 
-/** Encoding through the schema drops every field that the endpoint does not declare. */
+const checkers = new Map<Endpoint, z.ZodType>();
+
+/** Zod compiles parsing but not encoding, so an answer is parsed as the server holds it, and JSON writes its dates. */
+function checkerOf(endpoint: Endpoint): z.ZodType {
+  let checker = checkers.get(endpoint);
+  if (!checker) checkers.set(endpoint, (checker = z.compile(z.output(endpoint.answer ?? z.never()))));
+  return checker;
+}
+
+/** Going through the schema drops every field that the endpoint does not declare. */
 export const reply = <E extends Endpoint>(endpoint: E, answer: Parsed<E, 'answer'>, status = 200): Reply =>
-  new Reply(status, JSON.stringify(z.encode(endpoint.answer ?? z.never(), answer)));
+  new Reply(status, JSON.stringify(checkerOf(endpoint).parse(answer)));
 
 export interface Call<E extends Endpoint> {
   ctx: Context;

@@ -29,7 +29,13 @@ function build(writes: Write[]): string {
 
 /** Joins writes into one statement: one round trip, all or nothing, and no lock held while Node is busy. */
 export function combine(writes: Write[]): Statement & { values: unknown[] } {
-  const shape = writes.map(({ text, rows }) => (rows === undefined ? text : `${text}!`)).join(';');
+  let shape = '';
+  const values: unknown[] = [];
+  for (const write of writes) {
+    shape += write.rows === undefined ? `${write.text};` : `${write.text}!;`;
+    for (const value of write.values) values.push(value);
+    if (write.rows !== undefined) values.push(write.rows);
+  }
   let statement = statements.get(shape);
   if (!statement) {
     statement = { text: build(writes) };
@@ -38,8 +44,5 @@ export function combine(writes: Write[]): Statement & { values: unknown[] } {
       statements.set(shape, statement);
     }
   }
-  return {
-    ...statement,
-    values: writes.flatMap(({ values, rows }) => (rows === undefined ? values : [...values, rows])),
-  };
+  return { text: statement.text, name: statement.name, values };
 }

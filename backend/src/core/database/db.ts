@@ -1,7 +1,7 @@
-import { AsyncLocalStorage } from 'node:async_hooks';
 import type { SQL } from 'drizzle-orm';
 import { combine, flatten } from './combine';
 import type { Driver, Orm } from './driver';
+import { createScope } from './scope';
 import { dialect, type Writes } from './writes';
 
 type Builders = 'select' | 'selectDistinct' | 'selectDistinctOn' | 'insert' | 'update' | 'delete';
@@ -24,7 +24,7 @@ export interface Db extends Pick<Orm, Builders | 'with' | '$with' | '$count'> {
 }
 
 export function createDb(driver: Driver): Db {
-  const waiting = new AsyncLocalStorage<(() => unknown)[]>();
+  const waiting = createScope<(() => unknown)[]>();
 
   const own: Omit<Db, Builders | 'with' | '$with' | '$count'> = {
     driver,
@@ -42,9 +42,9 @@ export function createDb(driver: Driver): Db {
       for (const next of queue) await next();
       return result;
     },
-    inTransaction: () => waiting.getStore() !== undefined,
+    inTransaction: () => waiting.current() !== undefined,
     async afterCommit(work) {
-      const queue = waiting.getStore();
+      const queue = waiting.current();
       if (queue) queue.push(work);
       else await work();
     },

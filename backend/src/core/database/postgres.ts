@@ -1,17 +1,16 @@
-import { AsyncLocalStorage } from 'node:async_hooks';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { DatabaseDown } from '../errors';
 import type { Driver } from './driver';
 import { postgresListener } from './postgresListener';
+import { postgresPool } from './postgresPool';
+import { createScope } from './scope';
 
 // An error that the server did not send comes from the connection.
 function connectionFault(error: unknown): never {
   if (error instanceof pg.DatabaseError || error instanceof TypeError) throw error;
   throw new DatabaseDown('The database did not answer', { cause: error });
 }
-
-const ignore = () => undefined;
 
 export interface PoolLimits {
   connections?: number;
@@ -26,14 +25,12 @@ export function openPostgres(url: string, { connections = 16, queryTimeout }: Po
     keepAlive: true,
     options: '-c TimeZone=UTC -c DateStyle=ISO',
   };
-  const pool = new pg.Pool({ ...config, max: connections, query_timeout: queryTimeout });
-  // A broken connection fails the query that is using it, and the pool makes a new one.
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pool = postgresPool({ ...config, max: connections, query_timeout: queryTimeout });
   const listener = postgresListener(config);
-  const current = new AsyncLocalStorage<pg.PoolClient>();
+  const scope = createScope<pg.PoolClient>();
 
   const query = (statement: pg.QueryConfig, values?: unknown[]) =>
-    (current.getStore() ?? pool).query(statement, values).catch(connectionFault);
+    (scope.current() ?? pool).query(statement, values).catch(connectionFault);
 
   async function between<Result>(
     [open, close, undo]: [string, string, string],
@@ -63,7 +60,7 @@ export function openPostgres(url: string, { connections = 16, queryTimeout }: Po
     orm: drizzle({ client: { query } as unknown as pg.Pool, casing: 'snake_case' }),
     query: async (text, values, name) => (await query({ text, name }, values)).rows,
     script: async (text) => void (await query({ text })),
-    transaction: (work) => between(['begin', 'commit', 'rollback'], (client) => current.run(client, work)),
+    transaction: (work) => between(['begin', 'commit', 'rollback'], (client) => scope.run(client, work)),
     exclusively(name, work) {
       const lock = `hashtext(${pg.escapeLiteral(name)})`;
       const unlock = `select pg_advisory_unlock(${lock})`;

@@ -27,7 +27,7 @@ export const dialect = new PgDialect({ casing: 'snake_case' });
 type Fields = Record<string, unknown>;
 interface Layout {
   name: string;
-  columns: Record<string, { name: string; column: Column }>;
+  columns: { key: string; name: string; column: Column }[];
 }
 
 const layouts = new Map<PgTable, Layout>();
@@ -35,11 +35,12 @@ const layouts = new Map<PgTable, Layout>();
 function layoutOf(table: PgTable): Layout {
   let layout = layouts.get(table);
   if (!layout) {
-    const columns = Object.entries(getTableColumns(table)).map(([key, column]) => [
+    const columns = Object.entries(getTableColumns(table)).map(([key, column]) => ({
       key,
-      { name: column.keyAsName ? toSnakeCase(key) : column.name, column },
-    ]);
-    layouts.set(table, (layout = { name: `"${getTableName(table)}"`, columns: Object.fromEntries(columns) }));
+      name: column.keyAsName ? toSnakeCase(key) : column.name,
+      column,
+    }));
+    layouts.set(table, (layout = { name: `"${getTableName(table)}"`, columns }));
   }
   return layout;
 }
@@ -52,14 +53,16 @@ export function insertRows<Table extends PgTable>(
 ): Write | undefined {
   if (rows.length === 0) return undefined;
   const { name, columns } = layoutOf(table);
-  const given = Object.entries(columns).filter(([key]) => rows.some((row: Fields) => row[key] !== undefined));
+  const given = columns.filter(({ key }) => rows.some((row: Fields) => row[key] !== undefined));
   const records = rows.map((row: Fields) => {
     const record: Fields = {};
-    for (const [key, field] of given)
-      record[field.name] = row[key] === undefined ? field.column.default : row[key];
+    for (const field of given) {
+      const value = row[field.key];
+      record[field.name] = value === undefined ? field.column.default : value;
+    }
     return record;
   });
-  const list = given.map(([, field]) => `"${field.name}"`).join(', ');
+  const list = given.map((field) => `"${field.name}"`).join(', ');
   const onConflict = options.skipExisting ? ' on conflict do nothing' : '';
   return {
     text: `insert into ${name} (${list}) select ${list} from jsonb_populate_recordset(null::${name}, $1::jsonb)${onConflict}`,
@@ -76,12 +79,12 @@ export function updateRow<Table extends PgTable>(
   const { name, columns } = layoutOf(table);
   const values: unknown[] = [];
   const terms = (fields: Fields, whenNull: string) =>
-    Object.entries(columns)
-      .filter(([key]) => fields[key] !== undefined)
-      .map(([key, field]) =>
-        fields[key] === null
+    columns
+      .filter(({ key }) => fields[key] !== undefined)
+      .map((field) =>
+        fields[field.key] === null
           ? `"${field.name}" ${whenNull}`
-          : `"${field.name}" = $${values.push(field.column.mapToDriverValue(fields[key]))}`,
+          : `"${field.name}" = $${values.push(field.column.mapToDriverValue(fields[field.key]))}`,
       );
   const set = terms(changes, '= null').join(', ');
   return {

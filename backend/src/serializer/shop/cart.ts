@@ -1,6 +1,7 @@
 import { dealAllowance, stockProblem, type LineProblem } from '@dodam/domain/rules/shop/checkout';
 import { priceUnit, totalsOf } from '@dodam/domain/rules/shop/prices';
 import { isBefore } from '@dodam/domain/rules/time';
+import { extend } from '../../core/extend';
 import type { Offer, Shopper } from '../../repository/shop/cart';
 import { optionIdOf } from './products';
 
@@ -12,9 +13,9 @@ function withdrawn(offer: Offer): LineProblem | null {
 export function pricedLine({ pending }: Shopper, offer: Offer, item: { id: string; qty: number }) {
   const { deal } = offer;
   const available = withdrawn(offer) ? 0 : offer.stock + (pending?.held[offer.variantId] ?? 0);
-  return {
-    ...offer,
-    ...item,
+  return extend(offer, {
+    id: item.id,
+    qty: item.qty,
     ...priceUnit(offer.price, offer.extraPrice, deal),
     optionId: optionIdOf(offer),
     available,
@@ -24,7 +25,7 @@ export function pricedLine({ pending }: Shopper, offer: Offer, item: { id: strin
       endsAt: new Date(deal.endsAt),
       allowance: dealAllowance(deal.perUserLimit, deal.bought),
     },
-  };
+  });
 }
 export type PricedLine = ReturnType<typeof pricedLine>;
 

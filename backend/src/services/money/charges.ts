@@ -22,8 +22,8 @@ export function openCharge(
 ) {
   const createdAt = ctx.clock.now();
   const charge: Charge = {
-    ...attempt,
     id: newId(),
+    ...attempt,
     status: 'open',
     ref: null,
     refunded: 0,

@@ -15,5 +15,5 @@ export const post = (ctx: Context, subjectId: string, entries: Entry[]) =>
   insertEntries(
     entries
       .filter(({ amount }) => amount !== 0)
-      .map((entry) => ({ ...entry, id: newId(), subjectId, createdAt: ctx.clock.now() })),
+      .map((entry) => ({ id: newId(), ...entry, subjectId, createdAt: ctx.clock.now() })),
   );

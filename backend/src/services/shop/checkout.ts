@@ -9,6 +9,7 @@ import type { Selection } from '@dodam/domain/schemas/shop/cart';
 import type { OrderInput } from '@dodam/domain/schemas/shop/orders';
 import type { Actor } from '../../core/access';
 import type { Context } from '../../core/context';
+import { extend } from '../../core/extend';
 import { newId } from '../../core/ids';
 import type { OrderRow } from '../../models/shop/orders';
 import { insertTimeline } from '../../repository/account/history';
@@ -59,9 +60,9 @@ function newOrder(actor: Actor, turn: number, lines: PricedLine[], delivery: Del
   const id = newId();
   const status = 'pending_payment';
   return {
+    id,
     ...delivery,
     ...totalsOf(lines),
-    id,
     number: orderNumber(now, randomInt(ORDER_NUMBERS_PER_DAY)),
     userId: actor.id,
     turn,
@@ -78,16 +79,17 @@ function newOrder(actor: Actor, turn: number, lines: PricedLine[], delivery: Del
     paidAt: null,
     shippedAt: null,
     deliveredAt: null,
-    lines: lines.map((line) => ({
-      ...line,
-      id: newId(),
-      orderId: id,
-      userId: actor.id,
-      neighborhoodId: actor.neighborhoodId,
-      dealId: line.deal?.id ?? null,
-      recallNotice: null,
-      reviewed: false,
-    })),
+    lines: lines.map((line) =>
+      extend(line, {
+        id: newId(),
+        orderId: id,
+        userId: actor.id,
+        neighborhoodId: actor.neighborhoodId,
+        dealId: line.deal?.id ?? null,
+        recallNotice: null,
+        reviewed: false,
+      }),
+    ),
     returns: [],
     timeline: [{ subjectId: id, event: 'place', status, by: 'buyer', note: null, at: now }],
   };
@@ -112,9 +114,11 @@ export async function checkOut(
   actor: Actor,
   input: OrderInput,
 ): Promise<ReturnType<typeof orderAnswer>> {
-  const addressSnapshot = await snapshotAddress(ctx, actor, input.addressId);
+  const [addressSnapshot, shopper] = await Promise.all([
+    snapshotAddress(ctx, actor, input.addressId),
+    shopperFor(ctx, actor, input.lines),
+  ]);
   const delivery = { addressSnapshot, note: input.note, fromCart: !input.lines };
-  const shopper = await shopperFor(ctx, actor, input.lines);
   const now = ctx.clock.now();
   const lines = selectLines(shopper, input);
 
