@@ -100,19 +100,9 @@ function senderSettings(settings: Reader) {
   return { mail, sms };
 }
 
-export const serveSettings = (settings: Reader) => ({
-  keyring: keySettings(settings),
-  ...senderSettings(settings),
-  processor: {
-    url: settings.required('PROCESSOR_URL', privateUrl),
-    secret: settings.required('PROCESSOR_SECRET', secret),
-    timeout: settings.optional('PROCESSOR_TIMEOUT_MS', whole(100, 60_000)),
-  },
+/** What shapes the server's work under load, which `demo --rehearse` takes too. */
+export const trafficSettings = (settings: Reader) => ({
   push: settings.together({ url: ['PUSH_URL', httpUrl], iosTopic: ['PUSH_IOS_TOPIC', text] }),
-  bucket: bucketSettings(settings),
-  host: settings.optional('HOST', text) ?? '127.0.0.1',
-  metricsPort: settings.optional('METRICS_PORT', whole(0, 65_535)),
-  connections: settings.optional('DATABASE_CONNECTIONS', whole(4, 500)),
   http: {
     trustedProxies: settings.optional('TRUSTED_PROXIES', list(network)),
     corsOrigins: settings.optional('CORS_ORIGINS', list(origin)) ?? [],
@@ -132,4 +122,19 @@ export const serveSettings = (settings: Reader) => ({
       privacyOfficer: ['BUSINESS_PRIVACY_OFFICER', text],
     }),
   },
+});
+
+export const serveSettings = (settings: Reader) => ({
+  keyring: keySettings(settings),
+  ...senderSettings(settings),
+  processor: {
+    url: settings.required('PROCESSOR_URL', privateUrl),
+    secret: settings.required('PROCESSOR_SECRET', secret),
+    timeout: settings.optional('PROCESSOR_TIMEOUT_MS', whole(100, 60_000)),
+  },
+  bucket: bucketSettings(settings),
+  host: settings.optional('HOST', text) ?? '127.0.0.1',
+  metricsPort: settings.optional('METRICS_PORT', whole(0, 65_535)),
+  connections: settings.optional('DATABASE_CONNECTIONS', whole(4, 500)),
+  ...trafficSettings(settings),
 });

@@ -17,6 +17,7 @@ program
   .option('--memory', 'keep nothing on disk')
   .option('--empty', 'start with only the operator and the starter neighborhoods')
   .option('--lan', 'be reachable on the local network, with random codes and a fixed clock')
+  .option('--rehearse', "add serve's rate limits, load shedding, log and push relay, for load tests")
   .action(async (options) => (await import('./demo')).demo(options));
 
 program
