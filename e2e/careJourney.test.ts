@@ -197,6 +197,8 @@ test('with nobody free, the nearest time is offered; of two who are asked, the f
 });
 
 async function withKeptCard(nickname: string) {
+  // Leaves the phone's clock far behind the server's.
+  await demo.advanceClock(10 * DAY);
   const caregiver = await approvedCaregiver(demo, nickname);
   const { parent, booking } = await requestFor(demo, caregiver);
   const setCard = (card: object) =>

@@ -67,9 +67,10 @@ export async function keepSheetOf(booking: Booking, userId: string): Promise<voi
 
 /** Fetches the sheets of a caregiver's coming week, and erases every copy that is no longer shared. */
 export async function syncKeptSheets(userId: string, isCaregiver: boolean): Promise<void> {
-  const to = plus(serverNow(), KEEP_AHEAD).toISOString();
-  const query = { as: 'caregiver', scope: 'active', to, limit: 100 } as const;
-  const coming = isCaregiver ? (await call(listBookings, { query })).items : [];
+  const query = { as: 'caregiver', scope: 'active', limit: 100 } as const;
+  const active = isCaregiver ? (await call(listBookings, { query })).items : [];
+  // Judged after the answer, which at a first launch is what corrects the phone's clock.
+  const coming = active.filter(({ startAt }) => isBefore(startAt, plus(serverNow(), KEEP_AHEAD)));
   for (const { bookingId } of await readKeptSheets()) {
     if (coming.some(({ id }) => id === bookingId)) continue;
     const booking = await unlessWithheld(call(getBooking, { params: { id: bookingId } }));
