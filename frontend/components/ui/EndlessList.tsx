@@ -27,7 +27,6 @@ interface Props<Item> {
   header?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
-  columns?: number;
   /** What else a pull refreshes. */
   onRefresh?: () => unknown;
   listRef?: Ref<FlashListRef<Item>>;
@@ -41,7 +40,6 @@ export function EndlessList<Item>({
   header,
   empty,
   skeleton,
-  columns = 1,
   onRefresh,
   listRef,
 }: Props<Item>) {
@@ -56,7 +54,6 @@ export function EndlessList<Item>({
       ref={listRef}
       data={query.data}
       keyExtractor={keyOf}
-      numColumns={columns}
       renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <View style={[styles.cell, styles.header]}>{header}</View> : null}
       ListEmptyComponent={

@@ -25,13 +25,26 @@ const skeleton = (
   </Loading>
 );
 
-export function ProductGrid({ onOpen, ...list }: Props) {
+const inPairs = (products: Product[]): Product[][] =>
+  products.flatMap((_, index) => (index % 2 === 0 ? [products.slice(index, index + 2)] : []));
+
+/** Each pair is one row of the list, because FlashList's own columns can cut off the taller card. */
+export function ProductGrid({ query, onOpen, ...list }: Props) {
+  const renderPair = ([left, right]: Product[]) => (
+    <Row gap="md" align="flex-start">
+      {[left, right].map((product, place) => (
+        <Stack key={place} grow>
+          {product && <ProductCard product={product} onOpen={onOpen} />}
+        </Stack>
+      ))}
+    </Row>
+  );
   return (
     <EndlessList
       {...list}
-      columns={2}
-      keyOf={({ id }) => id}
-      renderItem={(product) => <ProductCard product={product} onOpen={onOpen} />}
+      query={{ ...query, data: query.data && inPairs(query.data) }}
+      keyOf={([left]) => left?.id ?? ''}
+      renderItem={renderPair}
       skeleton={skeleton}
     />
   );
