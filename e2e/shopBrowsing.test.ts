@@ -8,20 +8,15 @@ const shop = shopOf(demo);
 const sampleParent = () => demo.signIn('parent@example.com');
 
 test('Shop home asks for all of it in one round', async () => {
-  const page = await demo.open(await sampleParent());
-  await see(page, 'For 하루, 14 months');
-  await page.evaluate(() =>
-    Object.keys(localStorage)
-      .filter((key) => /REACT_QUERY/.test(key))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
+  // A file of the build, so that the app has not run yet and has nothing cached.
+  const page = await demo.open(await sampleParent(), { path: '/metadata.json' });
   const asked = new Set<string>();
   // No call is ever answered, so one that waits for another is never made.
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
     (route) => void asked.add(new URL(route.request().url()).pathname),
   );
-  await page.reload();
+  await demo.visit(page, '/');
   const reads = ['/products', '/categories', '/deals/active', '/deals/upcoming', '/me/shelves', '/cart'];
   await expect.poll(() => [...asked]).toEqual(expect.arrayContaining(reads));
 });

@@ -26,8 +26,10 @@ export default function ProductSearchScreen({ route }: ScreenProps<'ProductSearc
   const products = useProducts({ ...search.query, q: words || undefined });
   const openProduct = useOpenProduct();
 
+  const remember = () => recent.add(typed.trim());
+
   function open(product: Product) {
-    recent.add(words);
+    remember();
     openProduct(product);
   }
 
@@ -55,7 +57,7 @@ export default function ProductSearchScreen({ route }: ScreenProps<'ProductSearc
         value={typed}
         autoFocus={!childId}
         onChangeText={setTyped}
-        onSubmitEditing={() => recent.add(typed.trim())}
+        onSubmitEditing={remember}
       >
         <FilterBar search={search} categories={useCategories().data?.items} />
       </SearchBox>
