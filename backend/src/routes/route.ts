@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import type { Endpoint, ParamsOf, Parsed } from '@dodam/domain/endpoints/endpoint';
 import type { Language } from '@dodam/domain/rules/language';
 import { z } from 'zod';
@@ -11,6 +12,22 @@ export class Reply {
     readonly body: string | Buffer,
     readonly headers: Record<string, string> = {},
   ) {}
+}
+
+/** An answer that will be sent many times, so it is turned into bytes once and compressed once. */
+export class KeptReply extends Reply {
+  private compressed: Reply | undefined;
+
+  constructor({ status, body, headers }: Reply) {
+    super(status, Buffer.from(body), headers);
+  }
+
+  gzipped(): Reply {
+    return (this.compressed ??= new Reply(this.status, gzipSync(this.body), {
+      ...this.headers,
+      'content-encoding': 'gzip',
+    }));
+  }
 }
 
 const checkers = new Map<Endpoint, z.ZodType>();

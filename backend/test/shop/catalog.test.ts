@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { HOUR } from '@dodam/domain/rules/time';
 import { afterEach, describe, expect, test } from 'vitest';
 import { useApp } from '../support/app';
@@ -194,4 +195,17 @@ describe('editing', () => {
     for (const { id } of [live, next]) await shop.admin('delete', `/deals/${id}`);
     expect(await view(product)).toMatchObject({ deal: null, nextDeal: null });
   });
+});
+
+test('a cached answer is gzipped only for those who take that', async () => {
+  const { id } = await shop.product({ description: '순면 '.repeat(500) });
+  const ask = (encoding?: string) =>
+    app.server.inject({ url: `/products/${id}`, headers: encoding ? { 'accept-encoding': encoding } : {} });
+  const zipped = await ask('br, gzip');
+  expect(zipped.headers['content-encoding']).toBe('gzip');
+  for (const plain of [await ask(), await ask('identity')]) {
+    expect(plain.headers['content-encoding']).toBeUndefined();
+    expect(plain.json().id).toBe(id);
+    expect(gunzipSync(zipped.rawPayload).toString()).toBe(plain.body);
+  }
 });

@@ -2,11 +2,12 @@ import { fillPath, type Endpoint } from '@dodam/domain/endpoints/endpoint';
 import { operatorsOnly } from '@dodam/domain/refusals/common';
 import { id, problem } from '@dodam/domain/schemas/common';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
 import { z } from 'zod';
 import type { Actor } from '../../core/access';
 import type { Context } from '../../core/context';
 import { authenticate } from '../../services/account/sessions';
-import type { Reply, Route } from '../route';
+import { KeptReply, type Reply, type Route } from '../route';
 import type { Gate } from './gate';
 import { readUploadedFile, uploadSize } from './input';
 import { languageOf } from './language';
@@ -22,7 +23,12 @@ declare module 'fastify' {
   }
 }
 
-export function send(response: FastifyReply, { status, body, headers }: Reply): FastifyReply {
+const takesGzip = ({ headers }: FastifyRequest) =>
+  headers['accept-encoding'] !== undefined && new Negotiator({ headers }).encoding(['gzip']) === 'gzip';
+
+export function send(response: FastifyReply, answer: Reply): FastifyReply {
+  const { status, body, headers } =
+    answer instanceof KeptReply && takesGzip(response.request) ? answer.gzipped() : answer;
   return response
     .code(status)
     .header('content-type', `application/${status >= 400 ? 'problem+' : ''}json; charset=utf-8`)

@@ -3,7 +3,7 @@ import * as api from '@dodam/domain/endpoints/shop/catalog';
 import { browseProducts, categories, myShelves, productOnSale } from '../../services/shop/catalog';
 import { fromCatalogCache } from '../../services/shop/catalogCache';
 import { liveDeals, upcomingDeals } from '../../services/shop/deals';
-import { reply, route, type Call, type Route } from '../route';
+import { KeptReply, reply, route, type Call, type Route } from '../route';
 
 /** The answer is kept as it is sent, so a hit costs no query and no serialising. */
 const cachedRoute = <E extends Endpoint & { access: 'guest' }>(
@@ -12,8 +12,10 @@ const cachedRoute = <E extends Endpoint & { access: 'guest' }>(
 ): Route => ({
   endpoint,
   handle: (call: Call<E>) =>
-    fromCatalogCache(call.ctx, JSON.stringify([endpoint.path, call.params, call.query]), async () =>
-      reply(endpoint, await read(call)),
+    fromCatalogCache(
+      call.ctx,
+      JSON.stringify([endpoint.path, call.params, call.query]),
+      async () => new KeptReply(reply(endpoint, await read(call))),
     ),
 });
 
