@@ -8,6 +8,9 @@ import type { App } from '../app';
 import { CommandError } from '../core/errors';
 import { packagePath } from '../core/paths';
 
+/** A deal's opening brings thousands of connections at once, and Node's usual 511 would drop most of them. */
+const BACKLOG = 8192;
+
 function parsePort(text: string): number {
   if (!/^\d{1,5}$/.test(text) || Number(text) > 65535)
     throw new InvalidArgumentError('Use a number from 0 to 65535.');
@@ -27,7 +30,7 @@ export function builtWebFolder(): string | undefined {
 
 /** Gives the port. */
 export async function bind(server: FastifyInstance, host: string, port: number): Promise<number> {
-  await server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+  await server.listen({ host, port, backlog: BACKLOG }).catch((error: NodeJS.ErrnoException) => {
     if (error.code === 'EADDRINUSE') throw new CommandError(`Port ${port} is in use. Choose another.`);
     throw error.syscall ? new CommandError(`Cannot listen on ${host}:${port} (${error.code}).`) : error;
   });

@@ -69,8 +69,8 @@ export interface Route extends RouteOptions {
 }
 
 // A service with nothing to say answers `{ ok: true }`.
-// eslint-disable-next-line @typescript-eslint/no-invalid-void-type
 type Result<E extends Endpoint> =
+  // eslint-disable-next-line @typescript-eslint/no-invalid-void-type
   Parsed<E, 'answer'> extends { ok: true } ? void : Parsed<E, 'answer'> | Reply;
 
 /** Binds an endpoint to one service call. When the service loses a race, it is run again. */
