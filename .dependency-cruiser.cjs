@@ -17,10 +17,11 @@ module.exports = {
     forbid('api-without-app', { path: '^backend/' }, { path: '^frontend/' }),
     forbid('app-without-api', { path: '^frontend/' }, { path: '^backend/' }),
 
+    forbid('routes-and-jobs-call-services', { path: api('routes|batch') }, { path: api('repository') }),
     forbid(
-      'routes-and-jobs-call-services',
+      'routes-and-jobs-see-no-table',
       { path: api('routes|batch') },
-      { path: api('repository|models') },
+      { path: api('models'), ...atRunTime },
     ),
     forbid(
       'services-see-no-request',
@@ -65,7 +66,11 @@ module.exports = {
     ),
 
     forbid('screens-below-navigation', { path: app('screens') }, { path: app('navigation'), ...atRunTime }),
-    forbid('screens-fetch-through-hooks', { path: app('screens') }, { path: '^frontend/libs/api/(client|http)' }),
+    forbid(
+      'screens-fetch-through-hooks',
+      { path: app('screens') },
+      { path: '^frontend/libs/api/(client|http)' },
+    ),
     forbid(
       'components-neither-fetch-nor-navigate',
       { path: app('components') },

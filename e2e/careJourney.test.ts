@@ -213,10 +213,7 @@ async function withKeptCard(nickname: string) {
 
 test('the care card is readable offline without having been opened, and is erased once it expires', async () => {
   const { booking, page, stored } = await withKeptCard('Dasom');
-  await page.route(
-    (url) => !url.pathname.startsWith('/app'),
-    (route) => route.abort(),
-  );
+  await demo.cutApi(page);
   await demo.visit(page, '/care');
   await tap(page, 'Haru’s care card');
   for (const detail of ['Egg', CARD.medicine, HOME.line1, 'Grandma', 'Readable offline'])
@@ -229,6 +226,18 @@ test('the care card is readable offline without having been opened, and is erase
   await see(page, 'These details are not shared now');
   await expect.poll(stored).not.toContain(CARD.medicine);
   expect(await stored()).not.toContain(HOME.line1);
+});
+
+test('a parent’s booking opens offline after a restart, and the saved copy holds no phone number', async () => {
+  const { parent, booking } = await withKeptCard('Narae');
+  const page = await demo.open(parent, { path: `/bookings/${booking.id}` });
+  const saved = () => page.evaluate(() => localStorage.getItem('dodam.data.REACT_QUERY_OFFLINE_CACHE'));
+  await expect.poll(saved).toContain('Narae');
+  expect(await saved()).toContain('"parentPhone":null,"caregiverPhone":null');
+  await demo.cutApi(page);
+  await page.reload();
+  await see(page, 'Narae is booked');
+  await see(page, "You're offline.");
 });
 
 test('a changed care card must be read again, and a cancellation erases it at the next launch', async () => {

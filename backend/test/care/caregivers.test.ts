@@ -54,6 +54,17 @@ describe('an application', () => {
     });
   });
 
+  test('is not approved unseen when it was sent again during the check', async () => {
+    const [person, operator] = [await app.member(), await app.operator()];
+    const apply = async () => person.ok.post('/caregiver/application', await application(person));
+    const approve = ({ appliedAt }) => operator.post(`/admin/caregivers/${person.id}/approve`, { appliedAt });
+    const seen = await apply();
+    app.clock.advance(1000);
+    const latest = await apply();
+    expect((await approve(seen)).body.code).toBe('invalid_state');
+    expect((await approve(latest)).body.status).toBe('approved');
+  });
+
   test("refuses a rate out of range, a backward slot and another person's file", async () => {
     const [person, other] = [await app.member(), await app.member()];
     const faults = [

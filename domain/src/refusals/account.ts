@@ -114,6 +114,12 @@ export const cannotReportSelf = () =>
 export const cannotSuspendOperator = () =>
   invalidState({ en: 'An operator cannot be suspended.', ko: '운영자는 정지할 수 없어요.' });
 
+export const applicationChanged = () =>
+  invalidState({
+    en: 'This application was sent again since you opened it. Check the new one.',
+    ko: '확인하는 사이에 신청서가 다시 제출됐어요. 새 신청서를 확인해 주세요.',
+  });
+
 export const reinstateFirst = () =>
   invalidState({
     en: 'This member is suspended. Reinstate them first.',

@@ -1,7 +1,7 @@
 import type { Endpoint } from '@dodam/domain/endpoints/endpoint';
 import { DAY } from '@dodam/domain/rules/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { database } from '@/libs/device/database';
 import { useSession } from '@/libs/stores/session';
@@ -12,6 +12,23 @@ const KEEP_FOR = 14 * DAY;
 
 /** Raise this when a kept answer changes shape, so that old copies are dropped. */
 const CACHE_VERSION = 1;
+
+// The two sides of a booking see each other's number for a time only, so a saved answer never holds it.
+const NEVER_KEPT = new Set(['parentPhone', 'caregiverPhone']);
+const serialize = (cache: unknown) =>
+  JSON.stringify(cache, (key, value: unknown) =>
+    // An answer that passed its rule stays kept after a restart, when the rule itself is gone.
+    NEVER_KEPT.has(key) ? null : key === 'keep' ? true : value,
+  );
+
+/** A query's `meta.keep`: whether its answer is saved on the device. */
+export type Keep<Data> = boolean | ((answer: Data) => boolean);
+
+function isKept({ meta, state }: Query): boolean {
+  const keep = meta?.keep as Keep<unknown> | undefined;
+  const fresh = state.data !== undefined && Date.now() - state.dataUpdatedAt < KEEP_FOR;
+  return fresh && (typeof keep === 'function' ? keep(state.data) : keep === true);
+}
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -52,13 +69,14 @@ export async function keepCache(): Promise<void> {
   };
   const [stop, restored] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage: { ...database, setItem }, retry: removeOldestQuery }),
+    persister: createAsyncStoragePersister({
+      storage: { ...database, setItem },
+      serialize,
+      retry: removeOldestQuery,
+    }),
     buster: `${CACHE_VERSION}.${user.id}`,
     maxAge: KEEP_FOR,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.keep === true && Date.now() - state.dataUpdatedAt < KEEP_FOR,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: isKept },
   });
   lifetime.signal.addEventListener('abort', stop);
   // An unreadable cache has been dropped by now, and the app starts without it.

@@ -9,18 +9,18 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { callUnchecked, type Answer, type AnyInput, type Input, type InputAnd } from '@/libs/api/client';
-import { keyOf, refresh } from '@/libs/api/queryClient';
+import { keyOf, refresh, type Keep } from '@/libs/api/queryClient';
 import { useScreenState } from './useScreenState';
 
-interface ReadOptions {
+interface ReadOptions<Data = never> {
   /** Saves the answer on the device for offline use. Never for operators' lists or private details. */
-  keep?: boolean;
+  keep?: Keep<Data>;
   enabled?: boolean;
   /** Shows the last answer while one for a new input loads, as a search does. */
   keepPrevious?: boolean;
 }
 
-type QueryOptions<Data> = ReadOptions &
+type QueryOptions<Data> = ReadOptions<Data> &
   Pick<UseQueryOptions<Data>, 'placeholderData' | 'refetchInterval' | 'staleTime' | 'gcTime'>;
 
 function useReadOptions({ keep, enabled, keepPrevious }: ReadOptions) {

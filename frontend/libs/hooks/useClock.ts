@@ -5,7 +5,10 @@ import { useSettings } from '@/libs/stores/settings';
 import { useScreenState } from './useScreenState';
 
 /** Redraws only when what `read` makes of the server's time changes. */
-export function useClockValue<Value extends number | boolean>(read: (now: number) => Value, period: number): Value {
+export function useClockValue<Value extends number | boolean>(
+  read: (now: number) => Value,
+  period: number,
+): Value {
   const { focused } = useScreenState();
   const subscribe = useCallback(
     (onChange: () => void) => {

@@ -7,14 +7,9 @@ import { blocks, users } from '../../models/account/users';
 
 type Person = string | SQLWrapper;
 
-const between = (a: Person, b: Person) =>
-  sql`(${blocks.blockerId} = ${a} and ${blocks.blockedId} = ${b} or ${blocks.blockerId} = ${b} and ${blocks.blockedId} = ${a})`;
-
 /** A condition for lists: neither person has blocked the other. */
 export const notBlocked = (viewer: Person, other: SQLWrapper): SQL =>
   sql`${other} not in (select blocked_id from blocks where blocker_id = ${viewer} union all select blocker_id from blocks where blocked_id = ${viewer})`;
-
-export const isBlocked = async (db: Db, a: string, b: string) => (await db.$count(blocks, between(a, b))) > 0;
 
 export const insertBlock = (row: typeof blocks.$inferInsert) =>
   insertRows(blocks, [row], { skipExisting: true });

@@ -1,5 +1,5 @@
 import type { PageQuery } from '@dodam/domain/schemas/common';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
 import { byCreation, pageOf } from '../../core/paging';
@@ -7,9 +7,6 @@ import { children, type ChildRow } from '../../models/account/household';
 
 export const childrenOf = (db: Db, userId: string) =>
   db.select().from(children).where(eq(children.userId, userId)).orderBy(children.createdAt, children.id);
-
-export const findChildren = (db: Db, ids: string[]) =>
-  db.select().from(children).where(inArray(children.id, ids));
 
 export const findOwnChild = (db: Db, userId: string, id: string) =>
   firstRow(

@@ -82,13 +82,11 @@ export async function importSheet(ctx: Context, file: Buffer, dryRun: boolean) {
     const ids = new Map(stored.map(({ sku, id }) => [sku, id]));
     const plan = await planImport(ctx, products, ids);
     if (!dryRun) await repository.saveImport(ctx.db, plan);
-    const preview = products
-      .slice(0, PREVIEWED)
-      .map((product) => ({
-        ...product,
-        options: product.options.map(({ label }) => label),
-        isNew: !ids.has(product.sku),
-      }));
+    const preview = products.slice(0, PREVIEWED).map((product) => ({
+      ...product,
+      options: product.options.map(({ label }) => label),
+      isNew: !ids.has(product.sku),
+    }));
     return {
       created: plan.newProducts.length,
       updated: plan.changedProducts.length,

@@ -1,4 +1,4 @@
-import { reinstateFirst } from '@dodam/domain/refusals/account';
+import { applicationChanged, reinstateFirst } from '@dodam/domain/refusals/account';
 import { found } from '@dodam/domain/refusals/common';
 import { startClosesAt } from '@dodam/domain/rules/care/bookingMoves';
 import type { CaregiverMoveName } from '@dodam/domain/rules/care/caregiverMoves';
@@ -59,10 +59,11 @@ async function decide(
 export async function approve(
   ctx: Context,
   id: string,
-  { certificateChecked }: z.output<typeof approvalInput>,
+  { certificateChecked, appliedAt }: z.output<typeof approvalInput>,
 ) {
   const profile = found(await findProfile(ctx.db, id));
   if ((await findUser(ctx.db, id))?.suspendedAt) throw reinstateFirst();
+  if (appliedAt && isBefore(appliedAt, profile.caregiver.appliedAt)) throw applicationChanged();
   const { idCheckedAt, certUrls } = profile.caregiver;
   const now = ctx.clock.now();
   return decide(ctx, profile, 'approve', {

@@ -79,6 +79,7 @@ export const caregiverQueueQuery = pageQuery.extend({ status: z.enum(caregiverSt
 
 export const approvalInput = z.object({
   certificateChecked: z.boolean().optional().describe('Gives the certificate badge'),
+  appliedAt: instant.optional().describe('Of the application that was checked; a newer one is refused'),
 });
 
 export const reasonInput = z.object({ reason: text(500) });

@@ -31,7 +31,8 @@ export function useCareWaiting(): number {
 /** One booking, kept up to date for as long as it is on screen and can still change. */
 export function useBooking(id: string) {
   const params = { id };
-  const query = useApiQuery(getBooking, { params });
+  const me = useMe();
+  const query = useApiQuery(getBooking, { params }, { keep: ({ parentId }) => parentId === me.id });
   const booking = query.data;
   const live = !!booking && canMessage(booking, serverNow());
   const pulse = useApiQuery(

@@ -38,7 +38,10 @@ export default function CaregiverRecordScreen({ navigation, route }: ScreenProps
 
   async function approve() {
     if (!pending && !(await confirm({ title: t.lift, message: t.liftNote, action: t.lift }))) return;
-    await vetting.approve(pending && checked.includes('certificate'));
+    await vetting.approve({
+      certificateChecked: pending && checked.includes('certificate'),
+      appliedAt: record?.appliedAt,
+    });
     toast(t.approved);
   }
 

@@ -12,7 +12,7 @@ export function useVetting(userId: string) {
   const suspend = useApiMutation(calls.suspendCaregiver, options);
   const params = { userId };
   return {
-    approve: (certificateChecked: boolean) => approve.mutateAsync({ params, body: { certificateChecked } }),
+    approve: (body: Input<typeof calls.approveCaregiver>['body']) => approve.mutateAsync({ params, body }),
     reject: (reason: string) => reject.mutateAsync({ params, body: { reason } }),
     suspend: (reason: string) => suspend.mutateAsync({ params, body: { reason } }),
   };
