@@ -619,6 +619,7 @@ ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOR
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "returns" ADD CONSTRAINT "returns_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "operator_log_by_time" ON "operator_log" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "operator_views" ON "operator_log" USING btree ("created_at","id") WHERE "operator_log"."action" like 'view %';--> statement-breakpoint
 CREATE INDEX "addresses_by_user" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_default_address" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
 CREATE INDEX "children_by_user" ON "children" USING btree ("user_id");--> statement-breakpoint
@@ -626,6 +627,7 @@ CREATE INDEX "inbox_by_user" ON "inbox" USING btree ("user_id","created_at","id"
 CREATE INDEX "inbox_unread" ON "inbox" USING btree ("user_id") WHERE "inbox"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "outbox_due" ON "outbox" USING btree ("due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_report" ON "reports" USING btree ("target_id","reporter_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_by_target" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_by_status" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "devices_by_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
@@ -640,6 +642,8 @@ CREATE INDEX "uploads_unused" ON "uploads" USING btree ("created_at") WHERE "upl
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "consents_by_user" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
 CREATE INDEX "users_by_neighborhood" ON "users" USING btree ("neighborhood_id");--> statement-breakpoint
+CREATE INDEX "operators" ON "users" USING btree ("id") WHERE "users"."role" = 'admin';--> statement-breakpoint
+CREATE INDEX "suspended_users" ON "users" USING btree ("suspended_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_by_child" ON "booked_children" USING btree ("child_id","end_at");--> statement-breakpoint
 CREATE INDEX "problems_by_booking" ON "booking_problems" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_by_parent" ON "bookings" USING btree ("parent_id","start_at","id");--> statement-breakpoint
@@ -652,6 +656,7 @@ CREATE INDEX "bookings_to_wake" ON "bookings" USING btree ("wake_at") WHERE "boo
 CREATE UNIQUE INDEX "one_claim_in_group" ON "bookings" USING btree ("group_id") WHERE "bookings"."claimed";--> statement-breakpoint
 CREATE INDEX "caregivers_by_status" ON "caregivers" USING btree ("status","applied_at","id");--> statement-breakpoint
 CREATE INDEX "caregivers_by_application" ON "caregivers" USING btree ("applied_at","id");--> statement-breakpoint
+CREATE INDEX "saved_by_caregiver" ON "saved_caregivers" USING btree ("caregiver_id");--> statement-breakpoint
 CREATE INDEX "earnings_by_caregiver" ON "earnings" USING btree ("caregiver_id","earned_at","id");--> statement-breakpoint
 CREATE INDEX "earnings_by_booking" ON "earnings" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "earnings_by_payout" ON "earnings" USING btree ("payout_id");--> statement-breakpoint
@@ -661,8 +666,10 @@ CREATE UNIQUE INDEX "one_payout_a_week" ON "payouts" USING btree ("caregiver_id"
 CREATE INDEX "payouts_by_time" ON "payouts" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_by_status" ON "payouts" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_to_send" ON "payouts" USING btree ("retry_at") WHERE "payouts"."retry_at" is not null;--> statement-breakpoint
+CREATE INDEX "messages_by_sender" ON "booking_messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "booking_messages" USING btree ("booking_id","number");--> statement-breakpoint
 CREATE INDEX "care_log_by_booking" ON "care_log" USING btree ("booking_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "care_reviews_by_author" ON "care_reviews" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "care_reviews_by_caregiver" ON "care_reviews" USING btree ("caregiver_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_post" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_author" ON "comments" USING btree ("author_id");--> statement-breakpoint
@@ -671,13 +678,17 @@ CREATE INDEX "posts_by_time" ON "posts" USING btree ("created_at","id");--> stat
 CREATE INDEX "posts_by_neighborhood" ON "posts" USING btree ("neighborhood_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_by_author" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "posts_by_text" ON "posts" USING gin (bigrams(title || ' ' || body_text));--> statement-breakpoint
+CREATE INDEX "posts_by_letter" ON "posts" USING gin (string_to_array(lower(title || ' ' || body_text), null));--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_charge" ON "charges" USING btree ("subject_id") WHERE "charges"."status" in ('open', 'approved');--> statement-breakpoint
+CREATE INDEX "charges_by_user" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "charges_to_check" ON "charges" USING btree ("check_at") WHERE "charges"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "refunds_by_user" ON "refunds" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refunds_by_subject" ON "refunds" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "refunds_owed" ON "refunds" USING btree ("retry_at") WHERE "refunds"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "ledger_by_subject" ON "ledger" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "ledger_by_time" ON "ledger" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "deals_by_product" ON "deals" USING btree ("product_id","ends_at");--> statement-breakpoint
+CREATE INDEX "deals_by_price" ON "deals" USING btree ("deal_price","product_id","starts_at","ends_at");--> statement-breakpoint
 CREATE INDEX "deals_by_start" ON "deals" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "deals_by_end" ON "deals" USING btree ("ends_at","id");--> statement-breakpoint
 CREATE INDEX "products_by_time" ON "products" USING btree ("created_at","id");--> statement-breakpoint
@@ -687,6 +698,7 @@ CREATE INDEX "products_by_reviews" ON "products" USING btree ("rating_count","id
 CREATE INDEX "products_by_rating" ON "products" USING btree ((rating_sum::float8 / greatest(rating_count, 1)),"rating_count","id");--> statement-breakpoint
 CREATE INDEX "products_for_pregnancy" ON "products" USING btree ("from_pregnancy_week") WHERE "products"."from_pregnancy_week" is not null;--> statement-breakpoint
 CREATE INDEX "products_by_title" ON "products" USING gin (bigrams(replace(title || coalesce(title_en, ''), ' ', '')));--> statement-breakpoint
+CREATE INDEX "products_by_letter" ON "products" USING gin (string_to_array(lower(replace(title || coalesce(title_en, ''), ' ', '')), null));--> statement-breakpoint
 CREATE INDEX "variants_by_product" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "reminders_by_deal" ON "deal_reminders" USING btree ("deal_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_review_per_product" ON "product_reviews" USING btree ("author_id","product_id");--> statement-breakpoint

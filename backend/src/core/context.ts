@@ -44,6 +44,7 @@ export type ChargeHandler = (ctx: Context, charge: Charge, record: Writes) => Pr
 
 /** A post, comment or review, as reports see it. */
 export interface ReportedText {
+  id: string;
   authorId: string;
   title?: string;
   text: string;
@@ -54,7 +55,8 @@ export interface ReportedText {
   setHidden(hidden: boolean): Writes;
 }
 
-export type Reportable = (ctx: Context, id: string) => Promise<ReportedText | undefined>;
+/** Those of the ids that are texts of this kind. */
+export type Reportable = (ctx: Context, ids: string[]) => Promise<ReportedText[]>;
 
 export interface Hooks {
   reportable?: Partial<Record<ReportTarget, Reportable>>;

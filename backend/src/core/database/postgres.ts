@@ -19,6 +19,7 @@ export interface PoolLimits {
 }
 
 export function openPostgres(url: string, { connections = 16, queryTimeout }: PoolLimits = {}): Driver {
+  // Compiling a query takes up to a second, and the planner asks for it even for branches that never run.
   const config = {
     connectionString: url,
     connectionTimeoutMillis: 10_000,

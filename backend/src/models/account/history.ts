@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { userRef } from './users';
@@ -29,5 +30,10 @@ export const operatorLog = pgTable(
     targetId: uuid(),
     createdAt: instant().notNull(),
   },
-  (t) => [index('operator_log_by_time').on(t.createdAt, t.id)],
+  (t) => [
+    index('operator_log_by_time').on(t.createdAt, t.id),
+    index('operator_views')
+      .on(t.createdAt, t.id)
+      .where(sql`${t.action} like 'view %'`),
+  ],
 );

@@ -21,6 +21,7 @@ export const reports = pgTable(
     uniqueIndex('one_open_report')
       .on(t.targetId, t.reporterId)
       .where(sql`${t.status} = 'open'`),
+    index('reports_by_reporter').on(t.reporterId),
     index('reports_by_target').on(t.targetId),
     index('reports_by_status').on(t.status, t.createdAt, t.id),
   ],

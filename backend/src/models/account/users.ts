@@ -1,6 +1,7 @@
 import type { ConsentKind } from '@dodam/domain/rules/account/consents';
 import type { NoticeKind } from '@dodam/domain/schemas/account/inbox';
 import type { Role, Stage } from '@dodam/domain/schemas/account/users';
+import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { neighborhoods } from './neighborhoods';
@@ -22,7 +23,15 @@ export const users = pgTable(
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },
-  (t) => [index('users_by_neighborhood').on(t.neighborhoodId)],
+  (t) => [
+    index('users_by_neighborhood').on(t.neighborhoodId),
+    index('operators')
+      .on(t.id)
+      .where(sql`${t.role} = 'admin'`),
+    index('suspended_users')
+      .on(t.suspendedAt, t.id)
+      .where(sql`${t.suspendedAt} is not null`),
+  ],
 );
 export type UserRow = typeof users.$inferSelect;
 

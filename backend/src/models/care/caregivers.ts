@@ -53,5 +53,8 @@ export const caregiverRef = () =>
 export const savedCaregivers = pgTable(
   'saved_caregivers',
   { userId: userRef(), caregiverId: caregiverRef(), createdAt: instant().notNull() },
-  (t) => [primaryKey({ name: 'saved_caregivers_pair', columns: [t.userId, t.caregiverId] })],
+  (t) => [
+    primaryKey({ name: 'saved_caregivers_pair', columns: [t.userId, t.caregiverId] }),
+    index('saved_by_caregiver').on(t.caregiverId),
+  ],
 );

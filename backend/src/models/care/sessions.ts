@@ -16,7 +16,10 @@ export const bookingMessages = pgTable(
     body: text().notNull(),
     createdAt: instant().notNull(),
   },
-  (t) => [uniqueIndex('messages_in_order').on(t.bookingId, t.number)],
+  (t) => [
+    index('messages_by_sender').on(t.senderId),
+    uniqueIndex('messages_in_order').on(t.bookingId, t.number),
+  ],
 );
 export type MessageRow = typeof bookingMessages.$inferSelect;
 
@@ -48,6 +51,9 @@ export const careReviews = pgTable(
     hidden: boolean().notNull(),
     createdAt: instant().notNull(),
   },
-  (t) => [index('care_reviews_by_caregiver').on(t.caregiverId, t.createdAt, t.id)],
+  (t) => [
+    index('care_reviews_by_author').on(t.authorId),
+    index('care_reviews_by_caregiver').on(t.caregiverId, t.createdAt, t.id),
+  ],
 );
 export type CareReviewRow = typeof careReviews.$inferSelect;

@@ -1,12 +1,13 @@
 import type { Stage } from '@dodam/domain/schemas/account/users';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { lettersOf, pairsOf } from '../../core/database/textSearch';
 import { neighborhoods } from '../account/neighborhoods';
 import { userRef } from '../account/users';
 import { instant } from '../columns';
 
-// The query must spell this as the index does.
-export const POST_PAIRS = sql`bigrams(title || ' ' || body_text)`;
+// The query must spell this as the indexes do.
+export const POST_TEXT = sql`title || ' ' || body_text`;
 
 const written = () => ({
   id: uuid().primaryKey(),
@@ -37,7 +38,8 @@ export const posts = pgTable(
     index('posts_by_time').on(t.createdAt, t.id),
     index('posts_by_neighborhood').on(t.neighborhoodId, t.createdAt, t.id),
     index('posts_by_author').on(t.authorId),
-    index('posts_by_text').using('gin', POST_PAIRS),
+    index('posts_by_text').using('gin', pairsOf(POST_TEXT)),
+    index('posts_by_letter').using('gin', lettersOf(POST_TEXT)),
   ],
 );
 export type PostRow = typeof posts.$inferSelect;

@@ -26,6 +26,7 @@ export const charges = pgTable(
     uniqueIndex('one_live_charge')
       .on(t.subjectId)
       .where(sql`${t.status} in ('open', 'approved')`),
+    index('charges_by_user').on(t.userId),
     index('charges_to_check')
       .on(t.checkAt)
       .where(sql`${t.status} = 'open'`),
@@ -55,6 +56,7 @@ export const refunds = pgTable(
     paidAt: instant(),
   },
   (t) => [
+    index('refunds_by_user').on(t.userId),
     index('refunds_by_subject').on(t.subjectId),
     index('refunds_owed')
       .on(t.retryAt)

@@ -1,10 +1,11 @@
 import type { Allergen } from '@dodam/domain/rules/account/allergens';
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { lettersOf, pairsOf } from '../../core/database/textSearch';
 import { instant } from '../columns';
 
 // The query must spell these as the indexes do.
-export const TITLE_PAIRS = sql`bigrams(replace(title || coalesce(title_en, ''), ' ', ''))`;
+export const TITLE_TEXT = sql`replace(title || coalesce(title_en, ''), ' ', '')`;
 export const MEAN_RATING = sql`(rating_sum::float8 / greatest(rating_count, 1))`;
 
 export const products = pgTable(
@@ -45,7 +46,8 @@ export const products = pgTable(
     index('products_for_pregnancy')
       .on(t.fromPregnancyWeek)
       .where(sql`${t.fromPregnancyWeek} is not null`),
-    index('products_by_title').using('gin', TITLE_PAIRS),
+    index('products_by_title').using('gin', pairsOf(TITLE_TEXT)),
+    index('products_by_letter').using('gin', lettersOf(TITLE_TEXT)),
     check('recalled_is_not_sold', sql`${t.recallNotice} is null or not ${t.active}`),
   ],
 );
@@ -94,6 +96,7 @@ export const deals = pgTable(
   },
   (t) => [
     index('deals_by_product').on(t.productId, t.endsAt),
+    index('deals_by_price').on(t.dealPrice, t.productId, t.startsAt, t.endsAt),
     index('deals_by_start').on(t.startsAt, t.id),
     index('deals_by_end').on(t.endsAt, t.id),
   ],

@@ -1,5 +1,5 @@
 import type { PageQuery } from '@dodam/domain/schemas/common';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, inArray } from 'drizzle-orm';
 import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
 import { byCreation, pageOf } from '../../core/paging';
@@ -63,8 +63,8 @@ export const pageCareReviews = (db: Db, caregiverId: string, query: PageQuery) =
       .limit(limit),
   );
 
-export const findCareReview = (db: Db, id: string) =>
-  firstRow(db.select().from(careReviews).where(eq(careReviews.id, id)));
+export const findCareReviews = (db: Db, ids: string[]) =>
+  db.select().from(careReviews).where(inArray(careReviews.id, ids));
 
 export const setCareReviewHidden = (id: string, hidden: boolean) =>
   updateRow(careReviews, { id, hidden: !hidden }, { hidden });

@@ -1,5 +1,5 @@
 import type { PageQuery } from '@dodam/domain/schemas/common';
-import { and, eq, getTableColumns, not, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, type SQL, inArray } from 'drizzle-orm';
 import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
 import { byCreation, pageOf } from '../../core/paging';
@@ -18,6 +18,8 @@ const selectComments = (db: Db, where: SQL | undefined) =>
     .where(where);
 
 export const findComment = (db: Db, id: string) => firstRow(selectComments(db, eq(comments.id, id)));
+
+export const findComments = (db: Db, ids: string[]) => selectComments(db, inArray(comments.id, ids));
 
 export const pageComments = (db: Db, viewerId: string, postId: string, query: PageQuery) =>
   pageOf<AuthoredComment>(query, byCreation(comments, 'asc'), ({ after, order, limit }) =>

@@ -1,11 +1,12 @@
 import type { FeedQuery } from '@dodam/domain/schemas/community/posts';
-import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql, type SQL, inArray } from 'drizzle-orm';
 import { containing, firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
+import { mayContain } from '../../core/database/textSearch';
 import { byCreation, pageOf } from '../../core/paging';
 import { neighborhoods } from '../../models/account/neighborhoods';
 import { users, type UserRow } from '../../models/account/users';
-import { POST_PAIRS, postLikes, posts, type PostRow } from '../../models/community/posts';
+import { POST_TEXT, postLikes, posts, type PostRow } from '../../models/community/posts';
 import { notBlocked } from '../account/blocks';
 
 export const authorColumns = { nickname: users.nickname, stage: users.stage, deletedAt: users.deletedAt };
@@ -18,6 +19,8 @@ export interface ShownPost extends PostRow {
 }
 
 /** The one access rule of a post, which its comments and photos follow. */
+const shownTo = (viewerId: string) => and(not(posts.hidden), notBlocked(viewerId, posts.authorId));
+
 const selectShown = (db: Db, viewerId: string, where: SQL | undefined) =>
   db
     .select({
@@ -29,34 +32,48 @@ const selectShown = (db: Db, viewerId: string, where: SQL | undefined) =>
     .from(posts)
     .innerJoin(users, eq(users.id, posts.authorId))
     .innerJoin(neighborhoods, eq(neighborhoods.id, posts.neighborhoodId))
-    .where(and(not(posts.hidden), notBlocked(viewerId, posts.authorId), where));
+    .where(and(shownTo(viewerId), where));
 
 export const findShownPost = (db: Db, viewerId: string, id: string) =>
   firstRow(selectShown(db, viewerId, eq(posts.id, id)));
 
 export const findPost = (db: Db, id: string) => firstRow(db.select().from(posts).where(eq(posts.id, id)));
 
-const mentions = (word: string) =>
-  and(
-    word.length > 1 ? sql`${POST_PAIRS} @> bigrams(${word})` : undefined,
-    sql`title || ' ' || body_text ilike ${containing(word)}`,
+export const findPosts = (db: Db, ids: string[]) => db.select().from(posts).where(inArray(posts.id, ids));
+
+const SKIMMED = 300;
+
+/**
+ * The newest posts in scope with all the words. Common words fill a page from the latest few posts, and only
+ * rarer ones, which have few entries, go to the index.
+ */
+function newestWith(words: string[], scope: SQL | undefined, viewerId: string, limit: number): SQL {
+  const newestFirst = sql`order by created_at desc, id desc`;
+  const matching = and(
+    shownTo(viewerId),
+    ...words.map((word) => sql`${POST_TEXT} ilike ${containing(word)}`),
   );
+  const among = (where: SQL | undefined, end: SQL) => sql`array(
+    select id from (select * from posts where ${where ?? sql`true`} ${newestFirst} ${end}) posts
+    where ${matching} ${newestFirst} limit ${limit})`;
+  const indexed = and(scope, ...words.map((word) => mayContain(POST_TEXT, word)));
+  return sql`posts.id = any((
+    select case when cardinality(ids) = ${limit} then ids else ${among(indexed, sql`offset 0`)} end
+    from (select ${among(scope, sql`limit ${SKIMMED}`)} as ids offset 0) skimmed)::uuid[])`;
+}
 
 export const pagePosts = (db: Db, viewerId: string, query: FeedQuery & { neighborhoodId?: string }) =>
-  pageOf<ShownPost>(query, byCreation(posts, 'desc'), ({ after, order, limit }) =>
-    selectShown(
-      db,
-      viewerId,
-      and(
-        query.neighborhoodId ? eq(posts.neighborhoodId, query.neighborhoodId) : undefined,
-        query.stage && eq(posts.stageTag, query.stage),
-        ...(query.q?.match(/\S+/g) ?? []).map(mentions),
-        after,
-      ),
-    )
+  pageOf<ShownPost>(query, byCreation(posts, 'desc'), ({ after, order, limit }) => {
+    const scope = and(
+      query.neighborhoodId ? eq(posts.neighborhoodId, query.neighborhoodId) : undefined,
+      query.stage && eq(posts.stageTag, query.stage),
+      after,
+    );
+    const words = query.q?.match(/\S+/g);
+    return selectShown(db, viewerId, words ? newestWith(words, scope, viewerId, limit) : scope)
       .orderBy(...order)
-      .limit(limit),
-  );
+      .limit(limit);
+  });
 
 export const insertPost = (row: typeof posts.$inferInsert) => insertRows(posts, [row]);
 

@@ -4,13 +4,14 @@ import type { ProductQuery } from '@dodam/domain/schemas/shop/products';
 import { and, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { containing, firstRow, prepared, type Db } from '../../core/database/db';
 import { nestedRows } from '../../core/database/nested';
+import { mayContain } from '../../core/database/textSearch';
 import { insertRows, updateRow } from '../../core/database/writes';
 import { byCreation, pageOf } from '../../core/paging';
 import {
   deals,
   MEAN_RATING,
   products,
-  TITLE_PAIRS,
+  TITLE_TEXT,
   variants,
   type DealRow,
   type ProductRow,
@@ -67,13 +68,18 @@ export const updateProduct = (id: string, changes: Partial<ProductRow>) =>
 // People space Korean compounds as they like. Short words keep their spaces, or 분유 would find 수분 유지.
 const SPACING_IGNORED_FROM = 4;
 
-function titleHas(words: string): SQL | undefined {
+// Past this many titles, walking the sort's index fills a page sooner than sorting them all.
+const COMMON_FROM = 500;
+
+async function titleHas(db: Db, words: string): Promise<SQL | undefined> {
   const joined = words.replaceAll(' ', '');
   const pattern = containing(words);
-  // Found apart, or the planner walks the sort's index and works out the pairs of every title.
-  const candidates = sql`array(select id from products where ${TITLE_PAIRS} @> bigrams(${joined}))`;
+  const candidates = await db.rows<{ id: string }>(sql`
+    with found as materialized (select id from products where ${mayContain(TITLE_TEXT, joined)})
+    select id from found limit ${COMMON_FROM}`);
+  const ids = sql.param(candidates.map(({ id }) => id));
   return and(
-    joined.length > 1 ? sql`products.id = any(${candidates})` : undefined,
+    candidates.length < COMMON_FROM ? sql`products.id = any(${ids}::uuid[])` : undefined,
     or(
       sql`title ilike ${pattern}`,
       sql`title_en ilike ${pattern}`,
@@ -89,7 +95,7 @@ const given = <Value>(value: Value | undefined, condition: (value: Value) => SQL
 
 const matching = (query: ProductQuery) =>
   and(
-    query.q ? and(sql`products.active`, titleHas(query.q)) : isOnShopHome,
+    query.q ? sql`products.active` : isOnShopHome,
     query.category ? eq(products.category, query.category) : undefined,
     given(
       query.ageMonths,
@@ -131,7 +137,8 @@ function sortOf({ sort }: ProductQuery, now: Date) {
   return sorts[sort];
 }
 
-export function pageProducts(db: Db, query: ProductQuery, now: Date) {
+export async function pageProducts(db: Db, query: ProductQuery, now: Date) {
+  const titled = query.q ? await titleHas(db, query.q) : undefined;
   const sort = sortOf(query, now);
   const dealPrice = sql`select deal_price as price_now from deals where deals.product_id = products.id and ${isLive(now)}`;
   return pageOf<FullProduct>(query, sort, async ({ after, order, limit }) => {
@@ -140,7 +147,7 @@ export function pageProducts(db: Db, query: ProductQuery, now: Date) {
         .select(productFields(now))
         .from(products)
         .crossJoinLateral(sql`(${price}) priced`)
-        .where(and(matching(query), only, after))
+        .where(and(matching(query), titled, only, after))
         .orderBy(...order)
         .limit(limit);
     if (!('merge' in sort))
@@ -152,15 +159,17 @@ export function pageProducts(db: Db, query: ProductQuery, now: Date) {
   });
 }
 
-export const pageAllProducts = (db: Db, query: PageQuery & { q?: string }, now: Date) =>
-  pageOf<FullProduct>(query, byCreation(products, 'desc'), ({ after, order, limit }) =>
+export async function pageAllProducts(db: Db, query: PageQuery & { q?: string }, now: Date) {
+  const named = query.q ? or(eq(products.sku, query.q), await titleHas(db, query.q)) : undefined;
+  return pageOf<FullProduct>(query, byCreation(products, 'desc'), ({ after, order, limit }) =>
     db
       .select(productFields(now))
       .from(products)
-      .where(and(query.q ? or(eq(products.sku, query.q), titleHas(query.q)) : undefined, after))
+      .where(and(named, after))
       .orderBy(...order)
       .limit(limit),
   );
+}
 
 /** Hops from one category to the next in the index, so it never reads every product. */
 export async function curatedCategories(db: Db): Promise<string[]> {

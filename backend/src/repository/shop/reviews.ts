@@ -1,5 +1,5 @@
 import type { PageQuery } from '@dodam/domain/schemas/common';
-import { and, desc, eq, getTableColumns, isNotNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, not, sql, type SQL, inArray } from 'drizzle-orm';
 import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
 import { byCreation, pageOf } from '../../core/paging';
@@ -21,6 +21,8 @@ const selectReviews = (db: Db, where: SQL | undefined) =>
     .where(where);
 
 export const findReview = (db: Db, id: string) => firstRow(selectReviews(db, eq(reviews.id, id)));
+
+export const findReviews = (db: Db, ids: string[]) => selectReviews(db, inArray(reviews.id, ids));
 
 export const findOwnReview = (db: Db, authorId: string, productId: string) =>
   firstRow(selectReviews(db, and(eq(reviews.authorId, authorId), eq(reviews.productId, productId))));

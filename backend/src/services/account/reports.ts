@@ -16,7 +16,15 @@ type Target = Pick<ReportRow, 'targetType' | 'targetId'>;
 
 /** Nothing for a member, or for a text that is gone. */
 export const findReported = async (ctx: Context, { targetType, targetId }: Target) =>
-  ctx.hooks.map((area) => area.reportable?.[targetType]).find(Boolean)?.(ctx, targetId);
+  (await ctx.hooks.map((area) => area.reportable?.[targetType]).find(Boolean)?.(ctx, [targetId]))?.[0];
+
+/** By id, in one query for each kind of text. */
+export async function findAllReported(ctx: Context, targets: Target[]): Promise<Map<string, ReportedText>> {
+  const ids = targets.map(({ targetId }) => targetId);
+  const kinds = ctx.hooks.flatMap((area) => Object.values(area.reportable ?? {}));
+  const texts = await Promise.all(kinds.map((find) => find(ctx, ids)));
+  return new Map(texts.flat().map((text) => [text.id, text]));
+}
 
 const REVIEW = { en: 'review', ko: '후기가' };
 const NOUNS: Partial<Record<ReportTarget, typeof REVIEW>> = {

@@ -1,19 +1,16 @@
 import { found, invalidState } from '@dodam/domain/refusals/common';
 import type { ReportQueueQuery } from '@dodam/domain/schemas/admin/desk';
-import type { Context, ReportedText } from '../../core/context';
+import type { Context } from '../../core/context';
 import { mapPage } from '../../core/paging';
 import { closeReports, findReport, lockTarget } from '../../repository/account/reports';
 import { findUser } from '../../repository/account/users';
 import { pageReports } from '../../repository/admin/desk';
-import { findReported, settleText } from '../account/reports';
+import { findAllReported, findReported, settleText } from '../account/reports';
 import { standingOf, suspendAccount } from './members';
 
 export async function reportQueue(ctx: Context, query: ReportQueueQuery) {
   const page = await pageReports(ctx.db, query);
-  const texts = new Map<string, ReportedText | undefined>();
-  for (const report of page.items) {
-    if (!texts.has(report.targetId)) texts.set(report.targetId, await findReported(ctx, report));
-  }
+  const texts = await findAllReported(ctx, page.items);
   return mapPage(page, (report) => ({
     ...report,
     author: report.author.deletedAt ? null : standingOf(report.author),

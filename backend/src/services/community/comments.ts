@@ -65,15 +65,11 @@ export async function eraseComment({ ctx, actor }: Reader, id: string): Promise<
   await ctx.db.commit(repository.deleteComment(ctx.db, id));
 }
 
-export const reportedComment: Reportable = async (ctx, id) => {
-  const comment = await repository.findComment(ctx.db, id);
-  return (
-    comment && {
-      ...comment,
-      text: comment.body,
-      images: [],
-      link: `/posts/${comment.postId}`,
-      setHidden: (hidden) => repository.changeComment({ id }, { hidden }),
-    }
-  );
-};
+export const reportedComment: Reportable = async (ctx, ids) =>
+  (await repository.findComments(ctx.db, ids)).map((comment) => ({
+    ...comment,
+    text: comment.body,
+    images: [],
+    link: `/posts/${comment.postId}`,
+    setHidden: (hidden) => repository.changeComment({ id: comment.id }, { hidden }),
+  }));

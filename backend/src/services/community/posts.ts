@@ -94,14 +94,10 @@ export const mayViewPostPhoto = async (ctx: Context, actor: Actor, { recordId }:
   actor.role === 'admin' ||
   (recordId !== null && (await repository.findShownPost(ctx.db, actor.id, recordId)) !== undefined);
 
-export const reportedPost: Reportable = async (ctx, id) => {
-  const post = await repository.findPost(ctx.db, id);
-  return (
-    post && {
-      ...post,
-      text: post.bodyText,
-      link: `/posts/${id}`,
-      setHidden: (hidden) => repository.changePost({ id }, { hidden }),
-    }
-  );
-};
+export const reportedPost: Reportable = async (ctx, ids) =>
+  (await repository.findPosts(ctx.db, ids)).map((post) => ({
+    ...post,
+    text: post.bodyText,
+    link: `/posts/${post.id}`,
+    setHidden: (hidden) => repository.changePost({ id: post.id }, { hidden }),
+  }));

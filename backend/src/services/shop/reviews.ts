@@ -56,14 +56,10 @@ export async function mayViewReviewPhoto(ctx: Context, actor: Actor, { recordId 
   return review !== undefined && (!review.hidden || actor.role === 'admin');
 }
 
-export const reportedProductReview: Reportable = async (ctx, id) => {
-  const review = await repository.findReview(ctx.db, id);
-  return (
-    review && {
-      ...review,
-      images: review.photos,
-      link: `/products/${review.productId}`,
-      setHidden: (hidden) => repository.updateReview(id, { hidden }),
-    }
-  );
-};
+export const reportedProductReview: Reportable = async (ctx, ids) =>
+  (await repository.findReviews(ctx.db, ids)).map((review) => ({
+    ...review,
+    images: review.photos,
+    link: `/products/${review.productId}`,
+    setHidden: (hidden) => repository.updateReview(review.id, { hidden }),
+  }));
