@@ -19,12 +19,12 @@ export interface PoolLimits {
 }
 
 export function openPostgres(url: string, { connections = 16, queryTimeout }: PoolLimits = {}): Driver {
-  // Compiling a query takes up to a second, and the planner asks for it even for branches that never run.
   const config = {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
+    // Compiling a query takes up to a second, and the planner asks for it even for branches that never run.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
   };
   const pool = postgresPool({ ...config, max: connections, query_timeout: queryTimeout });
   const listener = postgresListener(config);
