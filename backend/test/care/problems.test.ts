@@ -4,7 +4,7 @@ import { useApp } from '../support/app';
 import { careKit, expectRefusal } from './people';
 
 const app = useApp();
-const { time, admin, booking, pass, passWeek, inbox } = careKit(app);
+const { caregiver, time, admin, booking, pass, passWeek, inbox } = careKit(app);
 afterEach(() => app.expectCleanBooks());
 
 const reason = 'Spoke with both sides';
@@ -111,4 +111,14 @@ test('a suspension ends requests and future bookings, and raises the alarm for o
   });
   await expectRefusal(sitter.get(`${current.url}/care-sheet`), 'invalid_state');
   await expectRefusal(future.mom.ask(sitter), 'caregiver_unavailable');
+});
+
+test('a suspension takes the caregiver’s phone number from the parent, and leaves them messages', async () => {
+  const sitter = await caregiver({ phone: '01099998888' });
+  const { mom, url, read } = await booking('in_progress', { sitter });
+  expect((await read()).caregiverPhone).toBe('010-9999-8888');
+  await admin(`caregivers/${sitter.id}/suspend`, { reason });
+  expect(await read()).toMatchObject({ caregiverPhone: null, sharedUntil: null });
+  await expectRefusal(mom.get(`${url}/care-sheet`), 'invalid_state');
+  await mom.ok.post(`${url}/messages`, { body: 'I am on my way' });
 });

@@ -125,7 +125,7 @@ describe('moves', () => {
 
 test('details are shared from acceptance until a day after completion', () => {
   const shared = (booking: BookingState, now: number, caregiverSuspended = false) =>
-    sharedUntil({ ...booking, caregiverSuspended }, 'caregiver', now) !== null;
+    sharedUntil({ ...booking, caregiverSuspended }, now) !== null;
   expect(shared(requested, some.ORIGIN)).toBe(false);
   expect(shared(accepted, some.ORIGIN)).toBe(true);
   expect(shared(accepted, some.ORIGIN, true)).toBe(false);

@@ -27,7 +27,7 @@ export function sharedDetails(
   now: Date,
 ) {
   const caregiverSuspended = caregiver.status === 'suspended';
-  const until = reader === 'operator' ? null : sharedUntil({ ...row, caregiverSuspended }, reader, now);
+  const until = reader === 'operator' ? null : sharedUntil({ ...row, caregiverSuspended }, now);
   return {
     caregiverSuspended,
     sharedUntil: until,

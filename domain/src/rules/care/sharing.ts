@@ -9,14 +9,13 @@ import {
 
 /**
  * Until when the address, the phone numbers and the care cards may be shown, or null if they may not be now.
- * A copy on a phone carries this instant. A parent can still reach a caregiver who was suspended.
+ * A copy on a phone carries this instant.
  */
 export function sharedUntil(
   booking: BookingState & { caregiverSuspended: boolean },
-  side: BookingSide,
   now: Instant,
 ): Date | null {
-  if (side === 'caregiver' && booking.caregiverSuspended) return null;
+  if (booking.caregiverSuspended) return null;
   if (booking.status === 'accepted')
     return new Date(Math.max(millis(booking.endAt) + DAY, millis(now) + HOUR));
   if (booking.status !== 'in_progress' && booking.status !== 'completed') return null;
