@@ -111,6 +111,73 @@ test('afterwards nothing of the family remains outside the order records, which 
   await app.expectCleanBooks();
 });
 
+test('the other side of a booking, a payout or a report reads as a former member', async () => {
+  const [parent, caregiver, operator] = [
+    await app.member(),
+    await approvedCaregiver(app),
+    await app.operator(),
+  ];
+  const child = await parent.ok.post('/me/children', { birthDate: '2025-11-01' });
+  const { id, startAt } = await askForCare(app, parent, caregiver, child.id);
+  await caregiver.ok.post(`/bookings/${id}/accept`);
+  app.clock.set(startAt);
+  await caregiver.ok.post(`/bookings/${id}/start`);
+  await caregiver.ok.post(`/bookings/${id}/complete`);
+  await caregiver.ok.post('/reports', { targetType: 'user', targetId: parent.id, reason: 'Rude' });
+  app.clock.advance(8 * DAY);
+  await app.runDue();
+  await caregiver.ok.delete('/me');
+
+  expect(await parent.ok.get(`/bookings/${id}`)).toMatchObject({
+    caregiver: { nickname: 'Former member', deleted: true },
+    parent: { deleted: false },
+  });
+  const { items } = await parent.ok.get('/bookings', undefined, { 'accept-language': 'ko' });
+  expect(items[0].caregiver.nickname).toBe('탈퇴한 회원');
+  const listed = async (list: string) => (await operator.ok.get(`/admin/${list}`)).items;
+  expect((await listed('payouts')).find((one) => one.caregiverId === caregiver.id).nickname).toBe(
+    'Former member',
+  );
+  expect((await listed('reports'))[0].reporterNickname).toBe('Former member');
+  expect((await listed('caregivers')).map(({ userId }) => userId)).not.toContain(caregiver.id);
+});
+
+test('nothing that they or an operator typed about them remains', async () => {
+  const [parent, caregiver, operator] = [
+    await app.member(),
+    await approvedCaregiver(app),
+    await app.operator(),
+  ];
+  const reason = 'TYPED about the family';
+  const product = await shop.product();
+  const cancelled = await shop.paid(parent, [line(product)]);
+  await operator.ok.post(`/admin/orders/${cancelled.id}/cancel`, { reason });
+  const delivered = await shop.delivered(parent, [line(product)]);
+  const { returns } = await parent.ok.post(`/orders/${delivered.id}/returns`, {
+    lines: [{ lineId: delivered.lines[0].id, qty: 1 }],
+    reason,
+  });
+  await operator.ok.post(`/admin/returns/${returns[0].id}/reject`, { reason });
+  const child = await parent.ok.post('/me/children', { birthDate: '2025-11-01' });
+  const booking = await askForCare(app, parent, caregiver, child.id);
+  await caregiver.ok.post(`/bookings/${booking.id}/accept`);
+  await operator.ok.post(`/admin/bookings/${booking.id}/cancel`, { reason });
+  const report = (from, about) =>
+    from.ok.post('/reports', { targetType: 'user', targetId: about.id, reason });
+  await operator.ok.post(`/admin/reports/${(await report(caregiver, parent)).id}/dismiss`);
+  const open = await report(parent, caregiver);
+  await operator.ok.post(`/admin/members/${parent.id}/suspend`, { reason });
+  await app.runDue();
+
+  await parent.ok.delete('/me');
+  expect(await tablesHolding(app, parent.id)).not.toContain('operator_log');
+  expect(await tablesHolding(app, 'TYPED')).toEqual(['reports']);
+  await operator.ok.post(`/admin/reports/${open.id}/dismiss`);
+  await app.runDue();
+  expect(await tablesHolding(app, 'TYPED')).toEqual([]);
+  await app.expectCleanBooks();
+});
+
 test('a person may take what they wrote with them', async () => {
   const [leaver, other] = [await app.member(), await app.member()];
   const [own, others] = [await post(leaver), await post(other)];

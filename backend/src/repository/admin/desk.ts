@@ -34,12 +34,12 @@ export const salesSince = (db: Db, start: Date) =>
 const others = alias(users, 'others');
 
 export const pageReports = (db: Db, query: ReportQueueQuery) =>
-  pageOf<ReportRow & { reporterNickname: string; author: UserRow }>(
+  pageOf<ReportRow & { reporter: UserRow; author: UserRow }>(
     query,
     byCreation(reports, 'desc'),
     ({ after, order, limit }) =>
       db
-        .select({ ...getTableColumns(reports), reporterNickname: others.nickname, author: users })
+        .select({ ...getTableColumns(reports), reporter: others, author: users })
         .from(reports)
         .innerJoin(others, eq(others.id, reports.reporterId))
         .innerJoin(users, eq(users.id, reports.authorId))

@@ -49,7 +49,7 @@ export const pageProfiles = (db: Db, query: PageQuery & { status?: CaregiverStat
     },
     ({ after, order, limit }) =>
       profiles(db)
-        .where(and(query.status && eq(caregivers.status, query.status), after))
+        .where(and(query.status && eq(caregivers.status, query.status), isNull(users.deletedAt), after))
         .orderBy(...order)
         .limit(limit),
   );

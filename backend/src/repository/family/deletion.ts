@@ -12,6 +12,8 @@ export const lockForDeletion = (db: Db, id: string) =>
 const bookingsOf = (id: string) =>
   sql`(select id from bookings where parent_id = ${id} or caregiver_id = ${id})`;
 
+const ordersOf = (id: string) => sql`(select id from orders where user_id = ${id})`;
+
 export const deletionBlockers = (db: Db, id: string) =>
   db.rows<DeletionBlocker>(sql`
     select 'order' as kind, '/orders/' || id as link from orders where user_id = ${id} and status in ${openOrderStatuses}
@@ -68,7 +70,11 @@ export const erasePerson = (db: Db, id: string) =>
     sql`update bookings set address = null, address_id = null, notes = '' where parent_id = ${id}`,
     // A delivery note often holds a door code.
     sql`update orders set note = '' where user_id = ${id}`,
-    sql`update returns set photos = '{}' where order_id in (select id from orders where user_id = ${id})`,
+    sql`update returns set photos = '{}', reason = '', decision_note = null where order_id in ${ordersOf(id)}`,
+    sql`update timeline set note = null where note is not null
+      and subject_id in (${ordersOf(id)} union all select id from returns where order_id in ${ordersOf(id)})`,
+    sql`update reports set reason = '' where status <> 'open' and ${id} in (reporter_id, author_id)`,
+    sql`update operator_log set target_id = null where target_id = ${id}`,
     sql`update product_reviews set photos = '{}' where author_id = ${id}`,
     sql`update posts set images = '{}' where author_id = ${id}`,
   ]);
@@ -97,6 +103,12 @@ export const keepSuspension = (db: Db, id: string, digest: string, now: Date) =>
     where exists (select from users where id = ${id} and suspended_at is not null)
       or exists (select from caregivers where id = ${id} and status = 'suspended')
     on conflict do nothing`);
+
+/** A report that was open at a deletion keeps its reason only until the operator has decided. */
+export const eraseDecidedReasons = (db: Db) =>
+  db.rows(sql`
+    update reports set reason = '' where status <> 'open' and reason <> ''
+      and exists (select from users where id in (reporter_id, author_id) and deleted_at is not null)`);
 
 const NO_ADDRESS = JSON.stringify({ recipient: '', phone: '', line1: '', line2: '', postcode: '' });
 

@@ -6,7 +6,7 @@ import { route } from '../route';
 
 export const deskRoutes = [
   route(api.getDeskSummary, ({ ctx }) => summary(ctx)),
-  route(api.listReports, ({ ctx, query }) => reportQueue(ctx, query)),
+  route(api.listReports, ({ ctx, query, language }) => reportQueue(ctx, query, language)),
   route(api.actionReport, ({ ctx, params }) => decideReport(ctx, params.id, 'actioned')),
   route(api.dismissReport, ({ ctx, params }) => decideReport(ctx, params.id, 'dismissed')),
   route(api.listSuspendedMembers, ({ ctx, query }) => suspendedMembers(ctx, query)),

@@ -1,6 +1,16 @@
 import { nextNeighborhoodChange } from '@dodam/domain/rules/account/neighborhoods';
+import type { Language } from '@dodam/domain/rules/language';
 import type { NeighborhoodRow } from '../../models/account/neighborhoods';
 import type { UserRow } from '../../models/account/users';
+
+export const FORMER_MEMBER = { en: 'Former member', ko: '탈퇴한 회원' };
+
+/** For a record that needed a profile, where only deletion can have emptied the nickname. */
+export const named = <Row extends { nickname: string }>(row: Row, language: Language) => ({
+  ...row,
+  nickname: row.nickname || FORMER_MEMBER[language],
+  deleted: !row.nickname,
+});
 
 export function userAnswer(
   { user, neighborhood }: { user: UserRow; neighborhood: NeighborhoodRow | null },

@@ -4,12 +4,14 @@ import { isActive, type BookingSide } from '@dodam/domain/rules/care/bookingMove
 import { ageAt } from '@dodam/domain/rules/care/matching';
 import { takeHome } from '@dodam/domain/rules/care/prices';
 import { sharedUntil } from '@dodam/domain/rules/care/sharing';
+import type { Language } from '@dodam/domain/rules/language';
 import type { Cipher } from '../../libs/cipher';
 import type { TimelineRow } from '../../models/account/history';
 import type { BookingRow, ProblemRow } from '../../models/care/bookings';
 import type { RefundRow } from '../../models/money/charges';
 import type { BookedChild, BookingPeople } from '../../repository/care/bookingDetails';
 import { careCardAnswer } from '../account/children';
+import { named } from '../account/users';
 
 export type Reader = BookingSide | 'operator';
 
@@ -54,13 +56,21 @@ interface Details {
   refunds: RefundRow[];
 }
 
-export function bookingAnswer(cipher: Cipher, row: BookingRow, details: Details, reader: Reader, now: Date) {
+export function bookingAnswer(
+  cipher: Cipher,
+  row: BookingRow,
+  details: Details,
+  reader: Reader,
+  { now, language }: { now: Date; language: Language },
+) {
   const { people, children, problems, timeline, refunds } = details;
   const shared = sharedDetails(row, people, reader, now);
   const isParent = reader === 'parent';
   return {
     ...row,
     ...people,
+    parent: named(people.parent, language),
+    caregiver: named(people.caregiver, language),
     ...shared,
     ...pulseAnswer(row, reader),
     earning: isActive(row) || row.acceptedAt ? takeHome(row.price - row.refunded) : 0,

@@ -1,8 +1,8 @@
 import type { Language } from '@dodam/domain/rules/language';
 import { shorten } from '@dodam/domain/rules/text';
 import type { Author, ShownPost } from '../../repository/community/posts';
+import { FORMER_MEMBER } from '../account/users';
 
-const FORMER_MEMBER = { en: 'Former member', ko: '탈퇴한 회원' };
 const EXCERPT_LENGTH = 120;
 
 /** Nothing links a former member's posts and comments to one another. */

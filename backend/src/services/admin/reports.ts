@@ -1,18 +1,21 @@
 import { found, invalidState } from '@dodam/domain/refusals/common';
+import type { Language } from '@dodam/domain/rules/language';
 import type { ReportQueueQuery } from '@dodam/domain/schemas/admin/desk';
 import type { Context } from '../../core/context';
 import { mapPage } from '../../core/paging';
 import { closeReports, findReport, lockTarget } from '../../repository/account/reports';
 import { findUser } from '../../repository/account/users';
 import { pageReports } from '../../repository/admin/desk';
+import { FORMER_MEMBER } from '../../serializer/account/users';
 import { findAllReported, findReported, settleText } from '../account/reports';
 import { standingOf, suspendAccount } from './members';
 
-export async function reportQueue(ctx: Context, query: ReportQueueQuery) {
+export async function reportQueue(ctx: Context, query: ReportQueueQuery, language: Language) {
   const page = await pageReports(ctx.db, query);
   const texts = await findAllReported(ctx, page.items);
   return mapPage(page, (report) => ({
     ...report,
+    reporterNickname: report.reporter.deletedAt ? FORMER_MEMBER[language] : report.reporter.nickname,
     author: report.author.deletedAt ? null : standingOf(report.author),
     content: texts.get(report.targetId) ?? null,
   }));

@@ -56,7 +56,7 @@ export async function moveBooking(ctx: Context, row: BookingRow, change: Booking
     closing && status === 'completed' && tallySession(ctx.db, row.caregiverId),
     moved.writes,
     closing && row.claimed && claimChildren(ctx.db, row.id, false),
-    await moneyBetween(ctx, row, next, (by === 'operator' && note) || (next.endReason ?? name)),
+    await moneyBetween(ctx, row, next, next.endReason ?? name),
   );
   return moved.row;
 }

@@ -1,5 +1,6 @@
 import { found } from '@dodam/domain/refusals/common';
 import { sideOf } from '@dodam/domain/rules/care/bookingMoves';
+import type { Language } from '@dodam/domain/rules/language';
 import type { Actor } from '../../core/access';
 import type { Context } from '../../core/context';
 import type { BookingRow } from '../../models/care/bookings';
@@ -13,7 +14,12 @@ import { ownBooking } from './bookingMoves';
 type Audience = Actor | 'operator';
 
 /** Five queries, however many bookings. */
-export async function showBookings({ db, cipher, clock }: Context, audience: Audience, rows: BookingRow[]) {
+export async function showBookings(
+  { db, cipher, clock }: Context,
+  audience: Audience,
+  rows: BookingRow[],
+  language: Language,
+) {
   const ids = rows.map(({ id }) => id);
   const people = await peopleOf(db, ids);
   const children = await bookedChildrenOf(db, ids);
@@ -31,23 +37,28 @@ export async function showBookings({ db, cipher, clock }: Context, audience: Aud
       refunds: refunds.filter(ofSubject),
     };
     const reader = audience === 'operator' ? audience : sideOf(row, audience.id);
-    return bookingAnswer(cipher, row, details, reader, clock.now());
+    return bookingAnswer(cipher, row, details, reader, { now: clock.now(), language });
   });
 }
 
-export const showBooking = async (ctx: Context, audience: Audience, row: BookingRow) =>
-  found((await showBookings(ctx, audience, [row]))[0]);
+export const showBooking = async (ctx: Context, audience: Audience, row: BookingRow, language: Language) =>
+  found((await showBookings(ctx, audience, [row], language))[0]);
 
-export async function bookingsFor(ctx: Context, audience: Audience, filter: BookingFilter) {
+export async function bookingsFor(
+  ctx: Context,
+  audience: Audience,
+  filter: BookingFilter,
+  language: Language,
+) {
   const page = await pageBookings(
     ctx.db,
     audience === 'operator' ? filter : { ...filter, userId: audience.id },
   );
-  return { ...page, items: await showBookings(ctx, audience, page.items) };
+  return { ...page, items: await showBookings(ctx, audience, page.items, language) };
 }
 
-export const readBooking = async (ctx: Context, actor: Actor, id: string) =>
-  showBooking(ctx, actor, (await ownBooking(ctx, actor, id)).booking);
+export const readBooking = async (ctx: Context, actor: Actor, id: string, language: Language) =>
+  showBooking(ctx, actor, (await ownBooking(ctx, actor, id)).booking, language);
 
 export async function readPulse(ctx: Context, actor: Actor, id: string) {
   const { booking, side } = await ownBooking(ctx, actor, id);

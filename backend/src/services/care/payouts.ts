@@ -1,10 +1,12 @@
 import { found } from '@dodam/domain/refusals/common';
 import { lastPeriodEnd, payoutMoves } from '@dodam/domain/rules/care/payouts';
 import { koreanInstant } from '@dodam/domain/rules/time';
+import type { Language } from '@dodam/domain/rules/language';
 import type { payoutQuery } from '@dodam/domain/schemas/care/earnings';
 import type { z } from 'zod';
 import type { Context } from '../../core/context';
 import { newId } from '../../core/ids';
+import { mapPage } from '../../core/paging';
 import { payouts, type PayoutRow } from '../../models/care/earnings';
 import { findCaregiver } from '../../repository/care/caregivers';
 import {
@@ -14,6 +16,7 @@ import {
   owedTotals,
   pagePayouts,
 } from '../../repository/care/payouts';
+import { named } from '../../serializer/account/users';
 import { mover } from '../account/moves';
 import { post } from '../money/ledger';
 import { askProcessor, nextRetry } from '../money/processor';
@@ -84,10 +87,11 @@ export const sendDuePayouts = async (ctx: Context) =>
     send(ctx, await reopen(ctx, payout, 'system')),
   );
 
-export const allPayouts = (ctx: Context, query: z.output<typeof payoutQuery>) => pagePayouts(ctx.db, query);
+export const allPayouts = async (ctx: Context, query: z.output<typeof payoutQuery>, language: Language) =>
+  mapPage(await pagePayouts(ctx.db, query), (payout) => named(payout, language));
 
-export async function sendPayoutNow(ctx: Context, id: string) {
+export async function sendPayoutNow(ctx: Context, id: string, language: Language) {
   const payout = found(await findPayout(ctx.db, id));
   if (payout.status === 'failed') await send(ctx, await reopen(ctx, payout, 'operator'));
-  return found(await findPayout(ctx.db, id));
+  return named(found(await findPayout(ctx.db, id)), language);
 }

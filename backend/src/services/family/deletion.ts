@@ -40,7 +40,8 @@ export const deleteAccount = (ctx: Context, { id }: Actor, removePosts: boolean)
     return readUser(ctx, id);
   });
 
-export function purgeKeptRecords({ db, cipher, clock }: Context): Promise<void> {
+export async function purgeKeptRecords({ db, cipher, clock }: Context): Promise<void> {
   const olderThan = koreanInstant(addMonths(koreanDate(clock.now()), -KEPT_MONTHS));
-  return repository.eraseKeptRecords(db, olderThan, cipher.seal(''));
+  await repository.eraseKeptRecords(db, olderThan, cipher.seal(''));
+  await repository.eraseDecidedReasons(db);
 }

@@ -75,6 +75,11 @@ const bookedChild = z.object({
     .describe('There is a care card whose latest version the caregiver has not confirmed'),
 });
 
+const party = z.object({
+  nickname: z.string(),
+  deleted: z.boolean().describe('The account was deleted, and its nickname reads "Former member"'),
+});
+
 export const booking = span.extend({
   id: z.string(),
   parentId: z.string(),
@@ -106,8 +111,8 @@ export const booking = span.extend({
   revision: z.number().describe('Rises with each change but a message'),
   unreadMessages: z.number(),
 
-  parent: z.object({ nickname: z.string() }),
-  caregiver: z.object({ nickname: z.string(), photoUrl: z.string().nullable() }),
+  parent: party,
+  caregiver: party.extend({ photoUrl: z.string().nullable() }),
   neighborhood: neighborhoodName,
   children: z.array(bookedChild),
   addressId: z.string().nullable().describe('For the parent, to book again'),

@@ -12,7 +12,7 @@ export const refund = z.object({
   status: z
     .enum(['pending', 'paid'])
     .describe('Pending until the processor confirms it, through any retries'),
-  reason: z.string(),
+  reason: z.string().describe('A code. What the operator typed is in the timeline'),
   createdAt: instant,
   paidAt: instant.nullable(),
 });

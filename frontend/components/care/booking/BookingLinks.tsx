@@ -17,8 +17,7 @@ interface Props {
   view: BookingView;
 }
 
-/** A deleted account has no nickname. */
-const stillWorks = (booking: Booking) => !booking.caregiverSuspended && booking.caregiver.nickname !== '';
+const stillWorks = (booking: Booking) => !booking.caregiverSuspended && !booking.caregiver.deleted;
 
 export function ContactButtons({
   view,

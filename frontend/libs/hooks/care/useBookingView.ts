@@ -1,7 +1,6 @@
 import { bookingActions, sideOf, type BookingAction } from '@dodam/domain/rules/care/bookingMoves';
 import { isBefore, SECOND } from '@dodam/domain/rules/time';
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
-import { useBookingText } from '@/libs/i18n/care';
 import { useFormat, type Format } from '@/libs/i18n/format';
 import { serverNow } from '@/libs/stores/clock';
 import { useNow } from '../useClock';
@@ -36,12 +35,10 @@ export function useBookingView(answer: Booking) {
   const now = Math.max(useNow(5 * SECOND), serverNow());
   const expired = !!answer.sharedUntil && !isBefore(now, answer.sharedUntil);
   const booking = expired ? withoutDetails(answer, side === 'caregiver') : answer;
-  const { formerMember } = useBookingText();
-  const person =
+  const other =
     side === 'parent'
       ? { ...booking.caregiver, phone: booking.caregiverPhone }
       : { ...booking.parent, photoUrl: null, phone: booking.parentPhone };
-  const other = { ...person, nickname: person.nickname || formerMember };
   const reportOpen = booking.problems.some(({ by, settledAt }) => by === side && !settledAt);
   const actions = bookingActions(booking, side, now).filter(
     (action) => action !== 'reportProblem' || !reportOpen,

@@ -103,7 +103,6 @@ export const en = {
     problem: 'Problem open',
   },
   title: 'Booking',
-  formerMember: 'Former member',
   statuses: {
     requested: 'Requested',
     accepted: 'Accepted',

@@ -16,7 +16,6 @@ export const ko: typeof en = {
     problem: '문제 확인 중',
   },
   title: '돌봄 예약',
-  formerMember: '탈퇴한 회원',
   statuses: {
     requested: '요청됨',
     accepted: '예약 확정',
