@@ -55,12 +55,14 @@ export interface Call<E extends Endpoint> {
   address: string;
 }
 
-interface RouteOptions {
+interface RouteOptions<Input = never> {
   /**
    * The service is safe to run twice, and is not wrapped in a transaction with its idempotency key.
    * One that waits for the processor must say this.
    */
   resumable?: true;
+  /** True of a call that saves nothing, which the operator log leaves out. */
+  isPreview?(call: Input): boolean;
 }
 
 export interface Route extends RouteOptions {
@@ -77,7 +79,7 @@ type Result<E extends Endpoint> =
 export function route<E extends Endpoint>(
   endpoint: E,
   serve: (call: Call<E>) => Promise<Result<E>>,
-  options: RouteOptions = {},
+  options: RouteOptions<Call<E>> = {},
 ): Route {
   return {
     ...options,

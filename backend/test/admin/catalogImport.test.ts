@@ -197,3 +197,13 @@ test('the template has the header in the operator’s language, and its empty ce
   expect(strFromU8(parts['xl/styles.xml'])).toContain('formatCode="@"');
   expect(strFromU8(parts['xl/worksheets/sheet1.xml'])).toMatch(/<c r="A1000" s="\d+"/);
 });
+
+test('the operator log lists an import, and not its preview', async () => {
+  const latest = async () => (await operator.ok.get('/admin/log?limit=1')).items[0];
+  const [file, before] = [`${HEADER}\nLOG1,Bib,feeding,5000,3,,`, await latest()];
+  expect((await preview(file)).body.created).toBe(1);
+  expect(await latest()).toEqual(before);
+  await send(file);
+  expect(await latest()).not.toEqual(before);
+  expect((await latest()).action).toBe('POST /admin/products/import');
+});

@@ -6,6 +6,7 @@ export const catalogImportRoutes = [
   // Reading a large file inside a transaction would hold up the embedded database's one connection.
   route(api.importCatalog, ({ ctx, file, query }) => importSheet(ctx, file, query.dryRun), {
     resumable: true,
+    isPreview: ({ query }) => query.dryRun,
   }),
   route(api.getImportTemplate, async ({ language }) => {
     const { type, bytes } = await importTemplate(language);

@@ -38,7 +38,8 @@ export function perform(route: Route, call: AnyCall, key: unknown): Promise<Repl
   const { ctx, actor } = call;
   const { method, path, access } = route.endpoint;
   const once = keyed(route.endpoint, call, key);
-  const operator = access === 'admin' && method !== 'GET' ? actor : undefined;
+  const changes = method !== 'GET' && !route.isPreview?.(call as never);
+  const operator = access === 'admin' && changes ? actor : undefined;
   if (!once && !operator) return retryRaces(() => route.handle(call as never));
 
   async function remembered(answer: Reply): Promise<Reply> {

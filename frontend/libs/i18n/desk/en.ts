@@ -5,7 +5,7 @@ import { counted } from '../plural';
 const actions: Record<string, string> = {
   'POST /admin/products': 'Added a product',
   'PATCH /admin/products/{id}': 'Changed a product',
-  'POST /admin/products/import': 'Sent a product sheet',
+  'POST /admin/products/import': 'Imported products',
   'POST /admin/products/{id}/recall': 'Recalled a product',
   'POST /admin/deals': 'Added a deal',
   'PATCH /admin/deals/{id}': 'Changed a deal',

@@ -4,7 +4,7 @@ import type { en } from './en';
 const actions = {
   'POST /admin/products': '상품 등록',
   'PATCH /admin/products/{id}': '상품 수정',
-  'POST /admin/products/import': '상품 파일 올림',
+  'POST /admin/products/import': '상품 일괄 등록',
   'POST /admin/products/{id}/recall': '상품 리콜',
   'POST /admin/deals': '특가 등록',
   'PATCH /admin/deals/{id}': '특가 수정',
