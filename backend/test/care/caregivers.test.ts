@@ -177,3 +177,11 @@ describe('search', () => {
     expect((await mom.search({ saved: 'true' })).total).toBe(0);
   });
 });
+
+test('each slot has an id of its own and names its caregiver', async () => {
+  const [mom, sitter] = [await parent(), await caregiver()];
+  const { slots } = await mom.ok.get(`/caregivers/${sitter.id}`);
+  expect(slots[0]).toMatchObject({ caregiverId: sitter.id, weekday: 0, start: '00:00', end: '24:00' });
+  expect(new Set(slots.map(({ id }) => id)).size).toBe(7);
+  expect((await sitter.ok.get('/caregiver/profile')).slots).toEqual(slots);
+});

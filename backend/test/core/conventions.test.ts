@@ -8,7 +8,10 @@ const json = { 'content-type': 'application/json' };
 
 test('every answer carries the server’s time', async () => {
   for (const url of ['/health', '/me', '/nowhere']) {
-    expect((await app.guest.get(url)).headers['x-server-time']).toBe(new Date(START).toISOString());
+    expect((await app.guest.get(url)).headers).toMatchObject({
+      'x-server-time': new Date(START).toISOString(),
+      date: new Date(START).toUTCString(),
+    });
   }
 });
 
@@ -32,6 +35,22 @@ test('a refusal is the key’s result too', async () => {
   await person.ok.delete(`/me/addresses/${person.addressId}`);
   expect((await person.post('/me/addresses', HOME, key('full'))).body.code).toBe('limit_reached');
   expect((await person.post('/me/addresses', HOME, key('new'))).status).toBe(200);
+});
+
+test('a blank query parameter counts as left out', async () => {
+  const person = await app.member();
+  for (const url of ['/posts?scope=&stage=', '/caregivers?startAt=&endAt=', '/inbox?cursor=&limit='])
+    expect((await person.get(url)).status, url).toBe(200);
+});
+
+test('payment methods page like any other list', async () => {
+  const person = await app.member();
+  const first = await person.ok.get('/me/payment-methods?limit=1');
+  expect(first.items).toMatchObject([{ id: 'test_approve' }]);
+  expect(await person.ok.get(`/me/payment-methods?limit=1&cursor=${first.nextCursor}`)).toMatchObject({
+    items: [{ id: 'test_decline' }],
+    nextCursor: null,
+  });
 });
 
 test('access is judged before input', async () => {

@@ -22,11 +22,20 @@ function invalid({ issues }: z.ZodError): Refusal {
   );
 }
 
-/** A missing body counts as an empty one. A malformed id names nothing, like any other unknown id. */
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+/**
+ * A missing body counts as an empty one, and a blank query parameter as a missing one.
+ * A malformed id names nothing, like any other unknown id.
+ */
 export const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart }) =>
   (data: unknown) => {
-    const result = schema.safeParse(data ?? {}, { reportInput: true });
+    const given = data ?? {};
+    const result = schema.safeParse(httpPart === 'querystring' ? withoutBlanks(given) : given, {
+      reportInput: true,
+    });
     if (result.success) return { value: result.data };
     return { error: httpPart === 'params' ? notFound() : invalid(result.error) };
   };

@@ -60,7 +60,10 @@ function addHeaders(server: FastifyInstance, { clock, settings }: Context): void
   let stopping = false;
   server.addHook('preClose', async () => void (stopping = true));
   server.addHook('onSend', (request, response, payload, done) => {
-    response.header(SERVER_TIME_HEADER, clock.now().toISOString()).header(REQUEST_ID_HEADER, request.id);
+    const now = clock.now();
+    response.header(SERVER_TIME_HEADER, now.toISOString()).header(REQUEST_ID_HEADER, request.id);
+    // Node writes the machine's time, which a moved clock has left behind.
+    if (settings.demo) response.header('date', now.toUTCString());
     // Or the stop would wait for the caller to drop a kept-alive connection.
     if (stopping) response.header('connection', 'close');
     done(null, payload);

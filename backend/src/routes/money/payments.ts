@@ -4,7 +4,9 @@ import { owedRefunds, sendRefundNow } from '../../services/money/refunds';
 import { route } from '../route';
 
 export const paymentRoutes = [
-  route(api.listPaymentMethods, ({ ctx, actor, language }) => paymentMethodsOf(ctx, actor.id, language)),
+  route(api.listPaymentMethods, ({ ctx, actor, query, language }) =>
+    paymentMethodsOf(ctx, actor.id, query, language),
+  ),
   route(api.openPaymentMethodPage, ({ ctx, actor, language }) => paymentMethodPage(ctx, actor.id, language), {
     resumable: true,
   }),

@@ -23,9 +23,14 @@ const reputation = (row: Tallied) => ({
   ].filter((badge) => badge !== null),
 });
 
+/** Slots are stored as one list, so a slot's id is made of what it is. */
+const slotsAnswer = ({ id, slots }: Pick<CaregiverRow, 'id' | 'slots'>) =>
+  slots.map((slot) => ({ ...slot, id: `${id}:${slot.weekday}:${slot.start}-${slot.end}`, caregiverId: id }));
+
 export const cardAnswer = (listing: Listing, bookable: boolean, wanted?: Span) => ({
   ...listing,
   ...reputation(listing),
+  slots: slotsAnswer(listing),
   status: 'approved' as const,
   rebookedNearby: shownRebooked(listing.rebooked),
   bookable,
@@ -40,6 +45,7 @@ export function accountAnswer(cipher: Cipher, caregiver: CaregiverRow) {
 export const profileAnswer = (cipher: Cipher, { caregiver, nickname, neighborhood }: Profile) => ({
   ...caregiver,
   ...reputation(caregiver),
+  slots: slotsAnswer(caregiver),
   nickname,
   neighborhood,
   payoutAccount: accountAnswer(cipher, caregiver),

@@ -1,8 +1,10 @@
 import { unknownPaymentMethod } from '@dodam/domain/refusals/money';
 import type { Language } from '@dodam/domain/rules/language';
 import { HOUR, MINUTE, plus } from '@dodam/domain/rules/time';
+import type { PageQuery } from '@dodam/domain/schemas/common';
 import type { Context } from '../../core/context';
 import { loggable } from '../../core/errors';
+import { decodeCursor, encodeCursor } from '../../core/paging';
 import type { Outcome, Processor } from '../../libs/payments/port';
 
 /** Every call that moves money goes through here. No answer counts as `pending`, since it may have acted. */
@@ -23,16 +25,26 @@ export async function askProcessor(
 export const nextRetry = (ctx: Context, failures: number): Date =>
   plus(ctx.clock.now(), Math.min(2 ** Math.max(0, failures - 1) * MINUTE, 6 * HOUR));
 
-export const paymentMethodsOf = async (ctx: Context, userId: string, language: Language) => ({
-  items: await ctx.ports.processor.methods(userId, language),
-  nextCursor: null,
-});
+/** The processor gives the whole list in its own order, so the cursor is the id that starts the next page. */
+export async function paymentMethodsOf(ctx: Context, userId: string, query: PageQuery, language: Language) {
+  const methods = await ctx.ports.processor.methods(userId, language);
+  const [first] = query.cursor ? decodeCursor(query.cursor, 1) : [];
+  const from = Math.max(
+    0,
+    methods.findIndex(({ id }) => id === first),
+  );
+  const next = methods[from + query.limit];
+  return {
+    items: methods.slice(from, from + query.limit),
+    nextCursor: next ? encodeCursor([next.id]) : null,
+  };
+}
 
 export const paymentMethodPage = async (ctx: Context, userId: string, language: Language) => ({
   url: await ctx.ports.processor.methodPage(userId, language),
 });
 
 export async function assertPaymentMethod(ctx: Context, userId: string, method: string): Promise<void> {
-  const { items } = await paymentMethodsOf(ctx, userId, 'en');
-  if (!items.some(({ id }) => id === method)) throw unknownPaymentMethod();
+  const methods = await ctx.ports.processor.methods(userId, 'en');
+  if (!methods.some(({ id }) => id === method)) throw unknownPaymentMethod();
 }

@@ -8,6 +8,7 @@ export const listPaymentMethods = endpoint({
   path: '/me/payment-methods',
   summary: 'The ways in which I can pay',
   access: 'member',
+  query: pageQuery,
   answer: page(paymentMethod),
 });
 

@@ -25,7 +25,7 @@ export const publicCaregiver = z.object({
   sessionCount: z.number(),
   answerMinutes: z.number().nullable().describe('The usual time to answer a request'),
   badges: z.array(badge),
-  slots: z.array(slot),
+  slots: z.array(slot.extend({ id: z.string(), caregiverId: z.string() })),
   minAgeMonths: z.number(),
   maxAgeMonths: z.number().nullable(),
   maxChildren: z.number().nullable(),
