@@ -183,5 +183,5 @@ test('each slot has an id of its own and names its caregiver', async () => {
   const { slots } = await mom.ok.get(`/caregivers/${sitter.id}`);
   expect(slots[0]).toMatchObject({ caregiverId: sitter.id, weekday: 0, start: '00:00', end: '24:00' });
   expect(new Set(slots.map(({ id }) => id)).size).toBe(7);
-  expect((await sitter.ok.get('/caregiver/profile')).slots).toEqual(slots);
+  expect((await sitter.ok.get('/caregiver/profile')).profile.slots).toEqual(slots);
 });

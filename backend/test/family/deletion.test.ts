@@ -44,6 +44,42 @@ test('what is unfinished or owed blocks it, and the refusal lists it', async () 
   expect(await kinds(caregiver)).toEqual([]);
 });
 
+test('nothing that they or an operator typed about them remains', async () => {
+  const [parent, caregiver, operator] = [
+    await app.member(),
+    await approvedCaregiver(app),
+    await app.operator(),
+  ];
+  const reason = 'TYPED about the family';
+  const product = await shop.product();
+  const cancelled = await shop.paid(parent, [line(product)]);
+  await operator.ok.post(`/admin/orders/${cancelled.id}/cancel`, { reason });
+  const delivered = await shop.delivered(parent, [line(product)]);
+  const asked = await parent.ok.post(`/orders/${delivered.id}/returns`, {
+    lines: [{ lineId: delivered.lines[0].id, qty: 1 }],
+    reason,
+  });
+  await operator.ok.post(`/admin/returns/${asked.id}/reject`, { reason });
+  const child = await parent.ok.post('/me/children', { birthDate: '2025-11-01' });
+  const booking = await askForCare(app, parent, caregiver, child.id);
+  await caregiver.ok.post(`/bookings/${booking.id}/accept`);
+  await operator.ok.post(`/admin/bookings/${booking.id}/cancel`, { reason });
+  const report = (from, about) =>
+    from.ok.post('/reports', { targetType: 'user', targetId: about.id, reason });
+  await operator.ok.post(`/admin/reports/${(await report(caregiver, parent)).id}/dismiss`);
+  const open = await report(parent, caregiver);
+  await operator.ok.post(`/admin/members/${parent.id}/suspend`, { reason });
+  await app.runDue();
+
+  await parent.ok.delete('/me');
+  expect(await tablesHolding(app, parent.id)).not.toContain('operator_log');
+  expect(await tablesHolding(app, 'TYPED')).toEqual(['reports']);
+  await operator.ok.post(`/admin/reports/${open.id}/dismiss`);
+  await app.runDue();
+  expect(await tablesHolding(app, 'TYPED')).toEqual([]);
+  await app.expectCleanBooks();
+});
+
 test('afterwards nothing of the family remains outside the order records, which go after five years', async () => {
   const [parent, caregiver] = [await app.member({ nickname: 'SECRETnick' }), await approvedCaregiver(app)];
   const home = { ...HOME, recipient: 'KEPTname', line1: 'KEPTstreet' };
@@ -140,42 +176,6 @@ test('the other side of a booking, a payout or a report reads as a former member
   );
   expect((await listed('reports'))[0].reporterNickname).toBe('Former member');
   expect((await listed('caregivers')).map(({ userId }) => userId)).not.toContain(caregiver.id);
-});
-
-test('nothing that they or an operator typed about them remains', async () => {
-  const [parent, caregiver, operator] = [
-    await app.member(),
-    await approvedCaregiver(app),
-    await app.operator(),
-  ];
-  const reason = 'TYPED about the family';
-  const product = await shop.product();
-  const cancelled = await shop.paid(parent, [line(product)]);
-  await operator.ok.post(`/admin/orders/${cancelled.id}/cancel`, { reason });
-  const delivered = await shop.delivered(parent, [line(product)]);
-  const { returns } = await parent.ok.post(`/orders/${delivered.id}/returns`, {
-    lines: [{ lineId: delivered.lines[0].id, qty: 1 }],
-    reason,
-  });
-  await operator.ok.post(`/admin/returns/${returns[0].id}/reject`, { reason });
-  const child = await parent.ok.post('/me/children', { birthDate: '2025-11-01' });
-  const booking = await askForCare(app, parent, caregiver, child.id);
-  await caregiver.ok.post(`/bookings/${booking.id}/accept`);
-  await operator.ok.post(`/admin/bookings/${booking.id}/cancel`, { reason });
-  const report = (from, about) =>
-    from.ok.post('/reports', { targetType: 'user', targetId: about.id, reason });
-  await operator.ok.post(`/admin/reports/${(await report(caregiver, parent)).id}/dismiss`);
-  const open = await report(parent, caregiver);
-  await operator.ok.post(`/admin/members/${parent.id}/suspend`, { reason });
-  await app.runDue();
-
-  await parent.ok.delete('/me');
-  expect(await tablesHolding(app, parent.id)).not.toContain('operator_log');
-  expect(await tablesHolding(app, 'TYPED')).toEqual(['reports']);
-  await operator.ok.post(`/admin/reports/${open.id}/dismiss`);
-  await app.runDue();
-  expect(await tablesHolding(app, 'TYPED')).toEqual([]);
-  await app.expectCleanBooks();
 });
 
 test('a person may take what they wrote with them', async () => {

@@ -1,3 +1,4 @@
+import type { Slot } from '@dodam/domain/rules/care/availability';
 import { takeHome } from '@dodam/domain/rules/care/prices';
 import { weeklyMinutes } from '@dodam/domain/rules/care/weeklyHours';
 import type { CaregiverRecord } from '@dodam/domain/schemas/care/applications';
@@ -9,8 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { useCaregiverText } from '@/libs/i18n/caregiver';
 import { useFormat } from '@/libs/i18n/format';
 
-type Facts = Pick<CaregiverRecord, 'legalName' | 'hourlyRate' | 'slots' | 'bio'> &
-  Partial<Pick<CaregiverRecord, 'certUrls' | 'payoutAccount' | 'accountHolder'>>;
+type Facts = Pick<CaregiverRecord, 'legalName' | 'hourlyRate' | 'bio'> & { slots: Slot[] } & Partial<
+    Pick<CaregiverRecord, 'certUrls' | 'payoutAccount' | 'accountHolder'>
+  >;
 
 /** An application at a glance: before it is sent, while it waits, and for the operator. */
 export function ApplicationFacts({ facts, children }: { facts: Facts; children?: ReactNode }) {
