@@ -1,12 +1,11 @@
 import type { LogQuery } from '@dodam/domain/schemas/admin/desk';
 import { useState } from 'react';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { FilterChips } from '@/components/admin/FilterChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { useOperatorLog } from '@/libs/hooks/admin/useDesk';
-import { useCommonText } from '@/libs/i18n/common';
 import { useDeskText } from '@/libs/i18n/desk';
 import { useFormat } from '@/libs/i18n/format';
 
@@ -14,7 +13,6 @@ const KINDS = [undefined, 'changes', 'views'] as const;
 
 export default function OperatorLogScreen() {
   const t = useDeskText().log;
-  const { all } = useCommonText();
   const format = useFormat();
   const [kind, setKind] = useState<LogQuery['kind']>();
   const log = useOperatorLog(kind);
@@ -24,18 +22,7 @@ export default function OperatorLogScreen() {
       <EndlessList
         query={log}
         keyOf={({ id }) => id}
-        header={
-          <ChipRow label={t.title}>
-            {KINDS.map((name) => (
-              <Chip
-                key={name ?? 'all'}
-                label={name ? t[name] : all}
-                selected={name === kind}
-                onPress={() => setKind(name)}
-              />
-            ))}
-          </ChipRow>
-        }
+        header={<FilterChips choices={KINDS} names={t} value={kind} onChange={setKind} />}
         renderItem={({ action, operatorContact, operatorId, targetId, targetNickname, createdAt }) => (
           <MenuCard>
             <MenuRow

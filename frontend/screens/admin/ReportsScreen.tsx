@@ -1,7 +1,7 @@
 import { MAX_REASON, reportStatuses, type ReportStatus } from '@dodam/domain/rules/account/reports';
 import { useState } from 'react';
+import { FilterChips } from '@/components/admin/FilterChips';
 import { ReportCard } from '@/components/admin/ReportCard';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
@@ -43,16 +43,7 @@ export default function ReportsScreen() {
         query={cases}
         keyOf={({ targetId }) => targetId}
         header={
-          <ChipRow label={t.title}>
-            {reportStatuses.map((name) => (
-              <Chip
-                key={name}
-                label={t.statuses[name]}
-                selected={name === status}
-                onPress={() => setStatus(name)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips choices={reportStatuses} names={t.statuses} value={status} onChange={setStatus} />
         }
         renderItem={(report) => (
           <ReportCard

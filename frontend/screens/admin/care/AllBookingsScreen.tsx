@@ -1,7 +1,7 @@
 import { bookingStatuses, type BookingStatus } from '@dodam/domain/rules/care/bookingMoves';
 import { useState } from 'react';
 import { BookingSummary } from '@/components/admin/care/BookingSummary';
-import { StatusFilter } from '@/components/admin/care/StatusFilter';
+import { FilterChips } from '@/components/admin/FilterChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
@@ -18,10 +18,10 @@ export default function AllBookingsScreen({ navigation, route }: ScreenProps<'Ad
       <EndlessList
         query={useAllBookings({ status, userId: route.params?.userId })}
         header={
-          <StatusFilter
-            statuses={[undefined, ...bookingStatuses]}
+          <FilterChips
+            choices={[undefined, ...bookingStatuses]}
             value={status}
-            nameOf={(one) => statuses[one]}
+            names={statuses}
             onChange={setStatus}
           />
         }

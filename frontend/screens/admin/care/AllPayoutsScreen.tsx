@@ -1,6 +1,6 @@
 import { payoutMoves, payoutStatuses, type PayoutStatus } from '@dodam/domain/rules/care/payouts';
 import { useState } from 'react';
-import { StatusFilter } from '@/components/admin/care/StatusFilter';
+import { FilterChips } from '@/components/admin/FilterChips';
 import { PayBadge, PayoutTime } from '@/components/care/caregiver/EarningRows';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,10 +25,10 @@ export default function AllPayoutsScreen() {
       <EndlessList
         query={useAllPayouts(status)}
         header={
-          <StatusFilter
-            statuses={[undefined, ...payoutStatuses]}
+          <FilterChips
+            choices={[undefined, ...payoutStatuses]}
             value={status}
-            nameOf={(one) => words.statuses[one]}
+            names={words.statuses}
             onChange={setStatus}
           />
         }

@@ -1,7 +1,7 @@
 import { caregiverStatuses, type CaregiverStatus } from '@dodam/domain/rules/care/caregiverMoves';
 import { useState } from 'react';
 import { CaregiverLine } from '@/components/admin/care/CaregiverLine';
-import { StatusFilter } from '@/components/admin/care/StatusFilter';
+import { FilterChips } from '@/components/admin/FilterChips';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
@@ -19,12 +19,7 @@ export default function CaregiverQueueScreen({ navigation }: ScreenProps<'AdminC
       <EndlessList
         query={useCaregiverQueue(status)}
         header={
-          <StatusFilter
-            statuses={caregiverStatuses}
-            value={status}
-            nameOf={(one) => statuses[one]}
-            onChange={setStatus}
-          />
+          <FilterChips choices={caregiverStatuses} value={status} names={statuses} onChange={setStatus} />
         }
         keyOf={({ userId }) => userId}
         renderItem={(one) => (

@@ -1,8 +1,8 @@
 import { orderStatuses, type OrderStatus } from '@dodam/domain/rules/shop/orders';
 import { useState } from 'react';
+import { FilterChips } from '@/components/admin/FilterChips';
 import { OrderCard } from '@/components/shop/orders/OrderCard';
 import { SearchBox } from '@/components/shop/SearchBox';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
@@ -21,16 +21,7 @@ export default function AllOrdersScreen({ navigation }: ScreenProps<'AdminOrders
     <Screen wide title={t.title} scroll={false}>
       <SearchBox label={t.search} value={typed} maxLength={20} onChangeText={setTyped}>
         {typed === '' && (
-          <ChipRow scroll>
-            {orderStatuses.map((name) => (
-              <Chip
-                key={name}
-                label={statuses[name]}
-                selected={name === status}
-                onPress={() => setStatus(name)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips choices={orderStatuses} names={statuses} value={status} onChange={setStatus} />
         )}
       </SearchBox>
       <EndlessList

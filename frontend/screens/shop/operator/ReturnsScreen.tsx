@@ -1,10 +1,10 @@
 import { returnStatuses, type ReturnStatus } from '@dodam/domain/rules/shop/returns';
 import type { ReturnWithOrder } from '@dodam/domain/schemas/shop/orders';
 import { useState } from 'react';
+import { FilterChips } from '@/components/admin/FilterChips';
 import { ReturnDecision } from '@/components/shop/operator/ReturnDecision';
 import { ReturnCard } from '@/components/shop/orders/ReturnCard';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
@@ -19,16 +19,12 @@ export default function ReturnsScreen({ navigation }: ScreenProps<'AdminReturns'
   const moves = useReturnMoves();
 
   const header = (
-    <ChipRow scroll>
-      {returnStatuses.map((name) => (
-        <Chip
-          key={name}
-          label={buyer.returns.statuses[name]}
-          selected={name === status}
-          onPress={() => setStatus(name)}
-        />
-      ))}
-    </ChipRow>
+    <FilterChips
+      choices={returnStatuses}
+      names={buyer.returns.statuses}
+      value={status}
+      onChange={setStatus}
+    />
   );
   // The key keeps an open decision from passing to the next return when a row is recycled.
   const renderItem = ({ order, ...asked }: ReturnWithOrder) => (
