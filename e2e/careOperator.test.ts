@@ -14,7 +14,7 @@ test('a problem holds the earning until the operator settles it with a part refu
   const operator = await demo.operator();
   const page = await demo.open(operator, { path: '/admin' });
   await tap(page, 'Care problems');
-  await tap(page, /Sunny/);
+  await tap(page, /Sunny.*She left an hour early/);
   await see(page, 'She left an hour early.');
   await tap(page, /Show contacts/);
   await see(page, parent.contact);
@@ -88,7 +88,8 @@ test('a failed payout is sent again from the list', async () => {
   await page.route(`${demo.origin}/admin/payouts/p1/retry`, (route) =>
     route.fulfill({ json: Object.assign(payout, { status: 'paid', attempts: 2 }) }),
   );
-  await tap(page, 'Weekly payouts');
+  await tap(page, /^Failed payouts/);
+  expect(await control(page, 'Failed', 'radio').isChecked()).toBe(true);
   await tap(page, 'Retry now: Juni');
   await see(page, 'Tries: 2');
   expect(await control(page, 'Retry now').count()).toBe(0);

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { fill, see, shoot, tap, useDemo } from './support/app';
+import { control, fill, see, shoot, tap, useDemo } from './support/app';
 
 const demo = useDemo('--empty');
 const openDesk = async (path = '/admin') =>
@@ -23,13 +23,21 @@ test('a sheet is refused by row, previewed, and saved only when confirmed', asyn
   await shoot(page, 'desk-import-errors');
   await chooseSheet(page, '00101,빨대 컵,feeding,"25,000원",5\n00102,턱받이,clothes,9900,3');
   await see(page, '2 new, 0 to update');
-  await see(page, '00101 · feeding · ₩25,000');
+  await see(page, '00101 · Feeding · ₩25,000');
   await shoot(page, 'desk-import');
   const products = async () => (await (await demo.operator()).get('/admin/products')).items;
   expect(await products()).toEqual([]);
   await tap(page, 'Import 2 products');
   await see(page, 'Imported: 2 added');
   expect(await products()).toHaveLength(2);
+  await tap(page, 'See the products');
+  await tap(page, /빨대 컵/);
+  expect(await control(page, 'Feeding', 'radio').isChecked()).toBe(true);
+  await tap(page, 'Other', 'radio');
+  await fill(page, 'Name of the category', '그림책');
+  await tap(page, 'Save');
+  await see(page, 'Product saved');
+  expect((await products()).map(({ category }) => category).sort()).toEqual(['clothes', '그림책']);
 });
 
 test('an operator suspends a reported author, removes the post, reinstates them and finds it in the log', async () => {

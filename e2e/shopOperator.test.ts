@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { control, fill, see, shoot, tap, useDemo } from './support/app';
+import { control, fill, gone, see, shoot, tap, useDemo } from './support/app';
 import { shopOf } from './support/shop';
 
 const demo = useDemo('--empty');
@@ -34,6 +34,8 @@ test('the operator lists a product with an option, and puts it on a deal', async
   await see(page, 'Deal saved');
   expect((await operator.get('/deals/active')).items).toMatchObject([{ dealPrice: 19_000, perUserLimit: 2 }]);
 
+  await control(page, /On a deal · ₩19,000/).waitFor();
+
   await demo.visit(page, '/admin/deals');
   await tap(page, /Rain boots/);
   await see(page, 'only its end can change');
@@ -41,6 +43,9 @@ test('the operator lists a product with an option, and puts it on a deal', async
   await see(page, 'The list price applies at once');
   await tap(page, 'End this deal');
   await see(page, 'No deals are live or planned');
+  await tap(page, 'Choose a product for a new deal');
+  await tap(page, /Rain boots/);
+  await see(page, 'Limit per person');
 });
 
 test('saving a product leaves alone the stock that was sold meanwhile', async () => {
@@ -69,6 +74,42 @@ test('an order is shipped, then refunded as lost', async () => {
   await tap(page, 'Refund this order');
   await see(page, 'The parcel was lost');
   expect(await shop.statusesOf(buyer)).toEqual(['refunded']);
+});
+
+test('the day’s orders are shipped from their list, with the carrier typed once', async () => {
+  const [product, buyer] = await Promise.all([shop.product(), demo.member()]);
+  const first = await shop.paidOrder(buyer, product.id, 2);
+  const second = await shop.paidOrder(buyer, product.id, 3);
+  const page = await demo.open(await demo.operator(), { path: '/admin' });
+  await tap(page, /^Orders to ship:/);
+  await see(page, `${product.title} × 3`);
+  await tap(page, 'Mark as shipped: ');
+  await see(page, '12 Example-ro 302 (04021)');
+  await fill(page, 'Carrier', 'Hanjin');
+  await fill(page, 'Tracking number', '1111');
+  await page.keyboard.press('Enter');
+  await gone(page, second.number);
+  await gone(page, 'Tracking number');
+  await tap(page, 'Mark as shipped: ');
+  await fill(page, 'Tracking number', '2222');
+  await tap(page, /^Mark as shipped$/);
+  await gone(page, first.number);
+  expect((await buyer.get('/orders')).items).toMatchObject([
+    { carrier: 'Hanjin', trackingNumber: '1111' },
+    { carrier: 'Hanjin', trackingNumber: '2222' },
+  ]);
+
+  await demo.visit(page, '/admin/log');
+  await page
+    .getByRole('button', { name: /Shipped an order/ })
+    .first()
+    .click();
+  await see(page, first.number);
+  await tap(page, 'Mark as delivered');
+  await see(page, 'Has the parcel arrived?');
+  expect(await shop.statusesOf(buyer)).toEqual(['shipped', 'shipped']);
+  await tap(page, 'Mark as delivered');
+  await expect.poll(() => shop.statusesOf(buyer)).toEqual(['shipped', 'delivered']);
 });
 
 test('a recall stops the sale and shows on the order', async () => {

@@ -5,6 +5,7 @@ import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { errorSentence, isRefusal } from '@/libs/api/errors';
+import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
 import { useDeskText } from '@/libs/i18n/desk';
 import { useFormat } from '@/libs/i18n/format';
 
@@ -15,6 +16,7 @@ export function ImportPreview({
 }) {
   const t = useDeskText().sheet;
   const { won } = useFormat();
+  const goods = useGoodsText();
   return (
     <Section title={t.summary(created, updated)}>
       {ignoredColumns.length > 0 && <Banner tone="warning">{t.ignored(ignoredColumns.join(', '))}</Banner>}
@@ -23,7 +25,7 @@ export function ImportPreview({
           <MenuRow
             key={sku}
             label={title}
-            note={[sku, category, won(price), isNew && t.stock(stock), options.join(', ')]
+            note={[sku, goods.category(category), won(price), isNew && t.stock(stock), options.join(', ')]
               .filter(Boolean)
               .join(' · ')}
             value={<Badge tone={isNew ? 'good' : 'info'}>{isNew ? t.isNew : t.isKnown}</Badge>}

@@ -17,7 +17,7 @@ export type CaregiverRoutes = {
   AdminCareProblems: undefined;
   AdminBookings: { userId?: string } | undefined;
   AdminBooking: { id: string };
-  AdminPayouts: undefined;
+  AdminPayouts: { status?: string } | undefined;
 };
 
 export const caregiverRoutes: Routes<CaregiverRoutes> = {

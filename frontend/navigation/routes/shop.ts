@@ -14,7 +14,7 @@ export type ShopRoutes = {
   Orders: undefined;
   Order: { id: string };
   Return: { id: string };
-  AdminProducts: undefined;
+  AdminProducts: { choose?: 'deal' } | undefined;
   AdminProduct: { id: string } | undefined;
   AdminDeals: undefined;
   AdminDeal: { productId: string; id?: string };

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { saveTemplate, useCatalogImport } from '@/libs/hooks/admin/useCatalogImport';
 import { useDeskText } from '@/libs/i18n/desk';
 
-export default function CatalogImportScreen() {
+export default function CatalogImportScreen({ navigation }: ScreenProps<'CatalogImport'>) {
   const t = useDeskText().sheet;
   const { fileName, checking, saving, preview, saved, error, choose, confirm } = useCatalogImport();
   const chooseLabel = fileName ? t.chooseAnother : t.choose;
@@ -23,9 +23,10 @@ export default function CatalogImportScreen() {
           {preview && (
             <Button needsNetwork label={t.confirm(preview.created + preview.updated)} onPress={confirm} />
           )}
+          {saved && <Button label={t.seeProducts} onPress={() => navigation.popTo('AdminProducts')} />}
           <Button
             needsNetwork
-            variant={preview ? 'link' : 'primary'}
+            variant={preview || saved ? 'link' : 'primary'}
             label={checking ? t.checking : chooseLabel}
             busy={checking}
             disabled={saving}

@@ -8,6 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useOperatorLog } from '@/libs/hooks/admin/useDesk';
 import { useDeskText } from '@/libs/i18n/desk';
 import { useFormat } from '@/libs/i18n/format';
+import { openLink } from '@/libs/stores/link';
+import { logLink } from '@/libs/utils/logLink';
 
 const KINDS = [undefined, 'changes', 'views'] as const;
 
@@ -17,23 +19,30 @@ export default function OperatorLogScreen() {
   const [kind, setKind] = useState<LogQuery['kind']>();
   const log = useOperatorLog(kind);
 
+  function renderItem(entry: NonNullable<typeof log.data>[number]) {
+    const { action, operatorContact, operatorId, targetId, targetNickname, createdAt } = entry;
+    const link = logLink(entry);
+    // An id is shown only where nothing better tells what the entry is about.
+    const id = !link && !targetNickname && targetId;
+    return (
+      <MenuCard>
+        <MenuRow
+          icon={action.startsWith('view ') ? 'eye-outline' : 'create-outline'}
+          label={[t.actions[action] ?? action, targetNickname].filter(Boolean).join(' · ')}
+          note={[operatorContact ?? operatorId, format.dateTime(createdAt), id].filter(Boolean).join(' · ')}
+          onPress={link ? () => openLink(link) : undefined}
+        />
+      </MenuCard>
+    );
+  }
+
   return (
     <Screen wide title={t.title} scroll={false}>
       <EndlessList
         query={log}
         keyOf={({ id }) => id}
         header={<FilterChips choices={KINDS} names={t} value={kind} onChange={setKind} />}
-        renderItem={({ action, operatorContact, operatorId, targetId, targetNickname, createdAt }) => (
-          <MenuCard>
-            <MenuRow
-              icon={action.startsWith('view ') ? 'eye-outline' : 'create-outline'}
-              label={[t.actions[action] ?? action, targetNickname].filter(Boolean).join(' · ')}
-              note={[operatorContact ?? operatorId, format.dateTime(createdAt), targetId]
-                .filter(Boolean)
-                .join(' · ')}
-            />
-          </MenuCard>
-        )}
+        renderItem={renderItem}
         empty={<EmptyState icon="reader-outline" title={t.empty} />}
       />
     </Screen>

@@ -1,5 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { DeskOverview, type Tile } from '@/components/admin/DeskOverview';
 import { Banner } from '@/components/ui/Banner';
+import { Row } from '@/components/ui/Layout';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -18,7 +20,7 @@ const TILES: Tile[] = [
   { name: 'applications', icon: 'person-add-outline', link: '/admin/caregivers' },
   { name: 'problems', icon: 'alert-circle-outline', link: '/admin/problems' },
   { name: 'failedRefunds', icon: 'card-outline', link: '/admin/refunds' },
-  { name: 'failedPayouts', icon: 'wallet-outline', link: '/admin/payouts' },
+  { name: 'failedPayouts', icon: 'wallet-outline', link: '/admin/payouts?status=failed' },
   { name: 'reports', icon: 'flag-outline', link: '/admin/reports' },
 ];
 
@@ -33,23 +35,36 @@ export default function OperatorScreen({ navigation: { navigate } }: ScreenProps
       <QueryView query={summary}>
         {(data) => <DeskOverview summary={data} tiles={TILES} onOpen={openLink} />}
       </QueryView>
-      <ShopMenu />
-      <CareMenu />
-      <Section title={desk.home.tools}>
-        <MenuCard>
-          <MenuRow
-            icon="cloud-upload-outline"
-            label={desk.sheet.title}
-            onPress={() => navigate('CatalogImport')}
-          />
-          <MenuRow icon="ban-outline" label={desk.members.title} onPress={() => navigate('Suspended')} />
-          <MenuRow icon="reader-outline" label={desk.log.title} onPress={() => navigate('OperatorLog')} />
-          <MenuRow icon="calculator-outline" label={t.audit.run} onPress={() => audit.mutateAsync({})} />
-        </MenuCard>
-      </Section>
-      {problems && (
-        <Banner tone={problems.length > 0 ? 'error' : 'good'}>{problems.join('\n') || t.audit.clean}</Banner>
-      )}
+      <Row wrap gap="md" align="flex-start">
+        <View style={styles.menu}>
+          <ShopMenu />
+        </View>
+        <View style={styles.menu}>
+          <CareMenu />
+        </View>
+        <View style={styles.menu}>
+          <Section title={desk.home.tools}>
+            <MenuCard>
+              <MenuRow
+                icon="cloud-upload-outline"
+                label={desk.sheet.title}
+                onPress={() => navigate('CatalogImport')}
+              />
+              <MenuRow icon="ban-outline" label={desk.members.title} onPress={() => navigate('Suspended')} />
+              <MenuRow icon="reader-outline" label={desk.log.title} onPress={() => navigate('OperatorLog')} />
+              <MenuRow icon="calculator-outline" label={t.audit.run} onPress={() => audit.mutateAsync({})} />
+            </MenuCard>
+            {problems && (
+              <Banner tone={problems.length > 0 ? 'error' : 'good'}>
+                {problems.join('\n') || t.audit.clean}
+              </Banner>
+            )}
+          </Section>
+        </View>
+      </Row>
     </Screen>
   );
 }
+
+// The menus stand side by side on a desktop.
+const styles = StyleSheet.create({ menu: { flexGrow: 1, flexShrink: 1, flexBasis: 280 } });

@@ -1,4 +1,5 @@
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
+import type { ReactNode } from 'react';
 import { StatusBadge } from '@/components/care/booking/StatusBadges';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -7,8 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { useCareAdminText } from '@/libs/i18n/careAdmin';
 import { useFormat } from '@/libs/i18n/format';
 
+interface Props {
+  booking: Booking;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
 /** Who, when and how it stands, as an operator needs it. */
-export function BookingSummary({ booking, onPress }: { booking: Booking; onPress?: () => void }) {
+export function BookingSummary({ booking, onPress, children }: Props) {
   const t = useCareAdminText().booking;
   const format = useFormat();
   return (
@@ -29,6 +36,7 @@ export function BookingSummary({ booking, onPress }: { booking: Booking; onPress
           <Badge tone="neutral">{`${t.refunded} ${format.won(booking.refunded)}`}</Badge>
         )}
       </Row>
+      {children}
     </Card>
   );
 }

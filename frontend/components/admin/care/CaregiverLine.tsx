@@ -13,13 +13,15 @@ export function CaregiverLine({ profile }: { profile: CaregiverProfile }) {
     <Row gap="md">
       <Avatar name={profile.nickname} url={profile.photoUrl} size={56} />
       <Stack gap="none" grow>
-        <Text variant="subheading">{profile.nickname}</Text>
+        <Row wrap>
+          <Text variant="subheading">{profile.nickname}</Text>
+          <StandingBadge status={profile.status} />
+        </Row>
         <Text
           variant="small"
           color="muted"
         >{`${format.neighborhood(profile.neighborhood)} · ${t.sent(format.date(profile.appliedAt))}`}</Text>
       </Stack>
-      <StandingBadge status={profile.status} />
     </Row>
   );
 }

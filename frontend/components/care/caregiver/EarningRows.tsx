@@ -91,15 +91,23 @@ export function FailedPayoutBanner({ onChangeAccount }: { onChangeAccount: () =>
   );
 }
 
+export function PayoutAmount({ payout }: { payout: Payout }) {
+  return (
+    <Row wrap style={styles.shrinks}>
+      <Text weight="bold">{useFormat().won(payout.amount)}</Text>
+      <PayBadge status={payout.status} />
+    </Row>
+  );
+}
+
 export function PayoutRow({ payout, onPress }: { payout: Payout; onPress: () => void }) {
   const t = useEarningsText();
   const format = useFormat();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Text grow>{t.weekTo(format.date(payout.periodEnd))}</Text>
-      <Row>
-        <Text weight="bold">{format.won(payout.amount)}</Text>
-        <PayBadge status={payout.status} />
+      <Row grow wrap justify="space-between">
+        <Text>{t.weekTo(format.date(payout.periodEnd))}</Text>
+        <PayoutAmount payout={payout} />
       </Row>
     </Touchable>
   );
@@ -107,6 +115,7 @@ export function PayoutRow({ payout, onPress }: { payout: Payout; onPress: () => 
 
 const styles = StyleSheet.create({
   empty: { paddingVertical: space.lg },
+  shrinks: { flexShrink: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

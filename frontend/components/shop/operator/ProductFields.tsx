@@ -1,4 +1,4 @@
-import { usualCategories } from '@dodam/domain/rules/shop/catalog';
+import { allergens } from '@dodam/domain/rules/account/allergens';
 import { useController, type Control } from 'react-hook-form';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -9,31 +9,21 @@ import { Section } from '@/components/ui/Section';
 import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
 import type { ProductValues } from '@/libs/hooks/shop/useProductForm';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
-import { allergens } from '@dodam/domain/rules/account/allergens';
+import { toggled } from '@/libs/utils/toggled';
+import { CategoryField } from './CategoryField';
+
 interface Props {
   control: Control<ProductValues>;
 }
 
 export function ProductBasics({ control }: Props) {
   const { products: t } = useShopOperatorText();
-  const goods = useGoodsText();
-  const category = useController({ control, name: 'category' }).field;
   return (
     <Card gap="md">
       <FormText control={control} name="title" label={t.fields.title} />
       <FormText control={control} name="titleEn" label={t.inEnglish(t.fields.title)} />
       <FormNumber control={control} name="price" label={t.fields.price} />
-      <FormText control={control} name="category" label={t.fields.category} autoCapitalize="none" />
-      <ChipRow>
-        {usualCategories.map((name) => (
-          <Chip
-            key={name}
-            label={goods.category(name)}
-            selected={name === category.value}
-            onPress={() => category.onChange(name)}
-          />
-        ))}
-      </ChipRow>
+      <CategoryField control={control} />
       <FormText control={control} name="sku" label={t.fields.sku} autoCapitalize="none" />
       <FormCheckbox asSwitch control={control} name="active" label={t.fields.active} />
       <FormCheckbox asSwitch control={control} name="curated" label={t.fields.curated} />
@@ -81,11 +71,7 @@ export function ProductSafety({ control }: Props) {
                 multiple
                 label={goods.allergens([name])}
                 selected={stated.includes(name)}
-                onPress={() =>
-                  onChange(
-                    stated.includes(name) ? stated.filter((other) => other !== name) : [...stated, name],
-                  )
-                }
+                onPress={() => onChange(toggled(stated, name))}
               />
             ))}
           </ChipRow>

@@ -1,27 +1,46 @@
-import { shipmentInput } from '@dodam/domain/schemas/shop/orders';
-import { z } from 'zod';
+import { shipmentInput, type Order } from '@dodam/domain/schemas/shop/orders';
+import { clsx } from 'clsx';
 import { FormText } from '@/components/ui/Form';
 import { FormSheet } from '@/components/ui/FormSheet';
+import { Text } from '@/components/ui/Text';
+import type { useShipping } from '@/libs/hooks/shop/useFulfilment';
 import { useApiForm } from '@/libs/hooks/useApiForm';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
+import { toast } from '@/libs/utils/toast';
 
 interface Props {
-  onShip: (parcel: z.input<typeof shipmentInput>) => Promise<unknown>;
+  order: Order;
+  shipping: ReturnType<typeof useShipping>;
   onClose: () => void;
 }
 
-export function ShipSheet({ onShip, onClose }: Props) {
+export function ShipSheet({ order, shipping, onClose }: Props) {
   const { orders: t } = useShopOperatorText();
-  const { control, submit } = useApiForm(shipmentInput, { carrier: '', trackingNumber: '' });
-  const ship = submit((parcel) => onShip(parcel).then(onClose));
+  const { control, submit } = useApiForm(shipmentInput, {
+    carrier: shipping.lastCarrier,
+    trackingNumber: '',
+  });
+  const { recipient, line1, line2, postcode, phone } = order.addressSnapshot;
+  const ship = submit(async (body) => {
+    await shipping.ship({ params: { id: order.id }, body });
+    onClose();
+    toast(t.shipped(recipient));
+  });
   return (
     <FormSheet title={t.ship} saveLabel={t.ship} control={control} onSave={ship} onClose={onClose}>
+      <Text selectable>
+        {[`${recipient} · ${phone}`, clsx(line1, line2, `(${postcode})`), order.note]
+          .filter(Boolean)
+          .join('\n')}
+      </Text>
       <FormText control={control} name="carrier" label={t.carrier} />
       <FormText
         control={control}
         name="trackingNumber"
         label={t.trackingNumber}
         autoCapitalize="characters"
+        enterKeyHint="done"
+        onSubmitEditing={() => void ship()}
       />
     </FormSheet>
   );

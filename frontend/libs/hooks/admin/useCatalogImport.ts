@@ -1,4 +1,5 @@
 import { getImportTemplate, importCatalog } from '@dodam/domain/endpoints/admin/catalogImport';
+import { listAllProducts } from '@dodam/domain/endpoints/shop/adminCatalog';
 import { download } from '@/libs/api/client';
 import { pickDocuments } from '@/libs/device/pickers';
 import { saveFile } from '@/libs/device/saveFile';
@@ -11,7 +12,7 @@ export const saveTemplate = async () =>
 /** A file is checked as soon as it is picked, and saved only on `confirm`. */
 export function useCatalogImport() {
   const check = useApiMutation(importCatalog);
-  const save = useApiMutation(importCatalog);
+  const save = useApiMutation(importCatalog, { refreshes: [listAllProducts] });
   const file = check.variables?.file;
 
   // Not awaited, because some browsers never report a picker that was closed. Any type is offered,

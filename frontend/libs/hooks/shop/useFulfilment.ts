@@ -12,6 +12,7 @@ import {
 } from '@dodam/domain/endpoints/shop/adminOrders';
 import type { OrderStatus } from '@dodam/domain/rules/shop/orders';
 import type { ReturnStatus } from '@dodam/domain/rules/shop/returns';
+import { create } from 'zustand';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../useApi';
 
 /** An order number finds its order in any state. */
@@ -26,8 +27,18 @@ export const useOwedRefunds = () => usePagedQuery(listOwedRefunds);
 
 const refreshes = [listAllOrders, getAnyOrder, listReturns, listOwedRefunds];
 
+// A day's parcels nearly all leave with one carrier.
+const useLastCarrier = create(() => ({ carrier: '' }));
+
+export function useShipping() {
+  const ship = useApiMutation(shipOrder, {
+    refreshes,
+    onSuccess: (_, { body }) => useLastCarrier.setState({ carrier: body.carrier }),
+  });
+  return { ship: ship.mutateAsync, lastCarrier: useLastCarrier().carrier };
+}
+
 export const useOrderMoves = () => ({
-  ship: useApiMutation(shipOrder, { refreshes }).mutateAsync,
   deliver: useApiMutation(deliverOrder, { refreshes }).mutateAsync,
   cancel: useApiMutation(cancelAnyOrder, { refreshes }).mutateAsync,
   refund: useApiMutation(refundOrder, { refreshes }).mutateAsync,

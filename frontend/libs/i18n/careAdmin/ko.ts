@@ -3,7 +3,7 @@ import type { en } from './en';
 export const ko: typeof en = {
   section: '돌봄',
   caregivers: '시터 심사',
-  noCaregivers: '이 상태의 시터가 없어요',
+  noCaregivers: '해당하는 시터가 없어요',
   record: {
     title: '시터 정보',
     logged: '이 정보와 서류의 열람 기록이 남아요.',
@@ -44,7 +44,7 @@ export const ko: typeof en = {
     title: '예약',
     problemOpen: '문제 접수',
     parties: { parent: '부모', caregiver: '시터', operator: '운영자', system: '도담' },
-    showContacts: '연락처 보기 (기록됨)',
+    showContacts: '연락처 보기 (열람 기록이 남아요)',
     price: '금액',
     refunded: '환불액',
     earning: '시터 수입',

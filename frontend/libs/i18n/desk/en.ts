@@ -107,6 +107,7 @@ export const en = {
     template: 'Download the template',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
+    seeProducts: 'See the products',
     checking: 'Checking the file',
     summary: (created: number, updated: number) =>
       `${groupDigits(created)} new, ${groupDigits(updated)} to update`,

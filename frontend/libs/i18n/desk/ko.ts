@@ -18,7 +18,7 @@ const actions = {
   'POST /admin/refunds/{id}/retry': '환불 재시도',
   'POST /admin/payouts/{id}/retry': '정산 재시도',
   'POST /admin/caregivers/{userId}/approve': '시터 승인',
-  'POST /admin/caregivers/{userId}/reject': '시터 지원 반려',
+  'POST /admin/caregivers/{userId}/reject': '시터 신청 반려',
   'POST /admin/caregivers/{userId}/suspend': '시터 활동 정지',
   'POST /admin/bookings/{id}/cancel': '예약 취소',
   'POST /admin/bookings/{id}/refund': '예약 환불',
@@ -30,7 +30,7 @@ const actions = {
   'view id_document': '신분증 열람',
   'view certificate': '자격증 열람',
   'view care_log': '돌봄 일지 사진 열람',
-  'view caregiver_record': '지원서 열람',
+  'view caregiver_record': '신청서 열람',
   'view booking_contacts': '예약 연락처 열람',
 };
 
@@ -42,7 +42,7 @@ export const ko: typeof en = {
       returns: '반품 요청',
       failedRefunds: '실패한 환불',
       failedPayouts: '실패한 정산',
-      applications: '시터 지원',
+      applications: '시터 신청',
       problems: '돌봄 문제',
       reports: '신고',
     },
@@ -55,7 +55,7 @@ export const ko: typeof en = {
   },
   reports: {
     title: '신고',
-    statuses: { open: '대기', actioned: '조치함', dismissed: '기각함' },
+    statuses: { open: '대기', actioned: '조치 완료', dismissed: '기각' },
     targets: { post: '글', comment: '댓글', review: '돌봄 후기', product_review: '상품 후기', user: '회원' },
     count: (count) => `신고 ${count}건`,
     hidden: '숨김',
@@ -80,18 +80,19 @@ export const ko: typeof en = {
     since: (date) => `${date} 정지`,
     reinstate: '정지 해제',
     reinstateQuestion: (nickname) => `${nickname} 님의 정지를 풀까요?`,
-    reinstateNote: '다시 글을 쓰고 예약할 수 있어요. 시터 활동은 시터 관리에서 따로 승인해야 해요.',
+    reinstateNote: '다시 글을 쓰고 예약할 수 있어요. 시터 활동은 시터 심사에서 따로 승인해야 해요.',
     empty: '정지된 회원이 없어요',
   },
   log: { title: '운영 기록', changes: '변경', views: '개인정보 열람', empty: '아직 기록이 없어요', actions },
   sheet: {
     title: '상품 일괄 등록',
     intro:
-      '상품이나 옵션마다 한 행씩 적고, 상품코드로 맞춰요. 상품코드, 상품명, 카테고리, 판매가, 재고는 꼭 필요해요. 재고는 새 상품에만 반영돼요.',
-    limits: 'CSV나 xlsx, 20,000행과 10MB까지예요. 확정하기 전에는 저장되지 않아요.',
+      '상품이나 옵션마다 한 행씩 적어 주세요. 상품코드가 같으면 기존 상품을 수정해요. 상품코드, 상품명, 카테고리, 판매가, 재고는 꼭 필요해요. 재고는 새 상품에만 반영돼요.',
+    limits: 'CSV나 xlsx, 20,000행과 10MB까지 올릴 수 있어요. 확정하기 전에는 저장되지 않아요.',
     template: '양식 내려받기',
     choose: '파일 선택',
     chooseAnother: '다른 파일 선택',
+    seeProducts: '상품 목록 보기',
     checking: '파일을 확인하고 있어요',
     summary: (created, updated) => `신규 ${groupDigits(created)}개, 수정 ${groupDigits(updated)}개`,
     ignored: (columns) => `읽지 않는 열: ${columns}`,
@@ -102,6 +103,6 @@ export const ko: typeof en = {
     stock: (stock) => `재고 ${groupDigits(stock)}`,
     confirm: (count) => `상품 ${groupDigits(count)}개 등록`,
     done: (created, updated) =>
-      `${groupDigits(created)}개를 추가하고 ${groupDigits(updated)}개를 수정했어요.`,
+      `등록을 마쳤어요. 신규 ${groupDigits(created)}개, 수정 ${groupDigits(updated)}개`,
   },
 };

@@ -1,7 +1,7 @@
-import { payoutMoves, payoutStatuses, type PayoutStatus } from '@dodam/domain/rules/care/payouts';
+import { payoutMoves, payoutStatuses } from '@dodam/domain/rules/care/payouts';
 import { useState } from 'react';
 import { FilterChips } from '@/components/admin/FilterChips';
-import { PayBadge, PayoutTime } from '@/components/care/caregiver/EarningRows';
+import { PayoutAmount, PayoutTime } from '@/components/care/caregiver/EarningRows';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,11 +14,11 @@ import { useCareAdminText } from '@/libs/i18n/careAdmin';
 import { useEarningsText } from '@/libs/i18n/earnings';
 import { useFormat } from '@/libs/i18n/format';
 
-export default function AllPayoutsScreen() {
+export default function AllPayoutsScreen({ route }: ScreenProps<'AdminPayouts'>) {
   const t = useCareAdminText();
   const words = useEarningsText();
   const format = useFormat();
-  const [status, setStatus] = useState<PayoutStatus>();
+  const [status, setStatus] = useState(payoutStatuses.find((one) => one === route.params?.status));
   const retry = useRetryPayout();
   return (
     <Screen wide title={t.payouts} scroll={false}>
@@ -35,12 +35,9 @@ export default function AllPayoutsScreen() {
         keyOf={({ id }) => id}
         renderItem={(one) => (
           <Card gap="xs">
-            <Row>
-              <Text grow variant="subheading">
-                {one.nickname}
-              </Text>
-              <Text weight="bold">{format.won(one.amount)}</Text>
-              <PayBadge status={one.status} />
+            <Row justify="space-between" wrap>
+              <Text variant="subheading">{one.nickname}</Text>
+              <PayoutAmount payout={one} />
             </Row>
             <Text
               variant="small"

@@ -37,7 +37,12 @@ export default function AllDealsScreen({ navigation }: ScreenProps<'AdminDeals'>
       wide
       title={t.title}
       scroll={false}
-      footer={<Button label={t.chooseProduct} onPress={() => navigation.navigate('AdminProducts')} />}
+      footer={
+        <Button
+          label={t.chooseProduct}
+          onPress={() => navigation.navigate('AdminProducts', { choose: 'deal' })}
+        />
+      }
     >
       <EndlessList
         query={useAllDeals()}

@@ -11,17 +11,24 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAllProducts } from '@/libs/hooks/shop/useCatalogEditing';
 import { useDebounced } from '@/libs/hooks/useDebounced';
+import { useDeskText } from '@/libs/i18n/desk';
 import { useFormat } from '@/libs/i18n/format';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
 
-export default function AllProductsScreen({ navigation }: ScreenProps<'AdminProducts'>) {
+export default function AllProductsScreen({ navigation, route }: ScreenProps<'AdminProducts'>) {
   const { products: t, deals } = useShopOperatorText();
   const format = useFormat();
   const [typed, setTyped] = useState('');
   const products = useAllProducts(useDebounced(typed.trim()));
+  const choosing = route.params?.choose === 'deal';
+  const { title: importTitle } = useDeskText().sheet;
+  const open = ({ id }: Product) =>
+    choosing
+      ? navigation.replace('AdminDeal', { productId: id })
+      : navigation.navigate('AdminProduct', { id });
 
   const renderItem = (product: Product) => (
-    <ProductRow product={product} onPress={() => navigation.navigate('AdminProduct', { id: product.id })}>
+    <ProductRow product={product} onPress={() => open(product)}>
       <Row wrap>
         <Text variant="small" color="muted">
           {[product.sku, format.won(product.price), t.stock(format.number(product.stock))]
@@ -42,9 +49,18 @@ export default function AllProductsScreen({ navigation }: ScreenProps<'AdminProd
   return (
     <Screen
       wide
-      title={t.title}
+      title={choosing ? deals.choosing : t.title}
+      actions={[
+        !choosing && {
+          icon: 'cloud-upload-outline',
+          label: importTitle,
+          onPress: () => navigation.navigate('CatalogImport'),
+        },
+      ]}
       scroll={false}
-      footer={<Button icon="add" label={t.add} onPress={() => navigation.navigate('AdminProduct')} />}
+      footer={
+        !choosing && <Button icon="add" label={t.add} onPress={() => navigation.navigate('AdminProduct')} />
+      }
     >
       <SearchBox label={t.search} value={typed} onChangeText={setTyped} />
       <EndlessList

@@ -11,11 +11,12 @@ import { Receipt } from '@/components/shop/orders/Receipt';
 import { ReturnCard } from '@/components/shop/orders/ReturnCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useAnyOrder, useOrderMoves, useReturnMoves } from '@/libs/hooks/shop/useFulfilment';
+import { useAnyOrder, useOrderMoves, useReturnMoves, useShipping } from '@/libs/hooks/shop/useFulfilment';
 import { useFormat } from '@/libs/i18n/format';
 import { useOrderText } from '@/libs/i18n/shop/buying';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
 import { serverNow } from '@/libs/stores/clock';
+import { confirm } from '@/libs/stores/dialog';
 
 export default function AnyOrderScreen({ route: { params } }: ScreenProps<'AdminOrder'>) {
   const { orders: t } = useShopOperatorText();
@@ -23,6 +24,7 @@ export default function AnyOrderScreen({ route: { params } }: ScreenProps<'Admin
   const { won } = useFormat();
   const query = useAnyOrder(params.id);
   const act = useOrderMoves();
+  const shipping = useShipping();
   const decide = useReturnMoves();
   const [sheet, setSheet] = useState<'ship' | 'cancel' | 'refund'>();
   const order = query.data;
@@ -32,10 +34,17 @@ export default function AnyOrderScreen({ route: { params } }: ScreenProps<'Admin
   const input = { params: { id: order.id } };
   const close = () => setSheet(undefined);
   const refundable = won(order.total - sumOf(order.refunds, ({ amount }) => amount));
+
+  async function deliver() {
+    if (await confirm({ ...t.deliverAsk, action: t.deliver })) await act.deliver(input);
+  }
+
   const footer = moves.includes('ship') ? (
     <Button needsNetwork label={t.ship} onPress={() => setSheet('ship')} />
   ) : (
-    moves.includes('deliver') && <Button needsNetwork label={t.deliver} onPress={() => act.deliver(input)} />
+    moves.includes('deliver') && (
+      <Button needsNetwork variant="secondary" label={t.deliver} onPress={deliver} />
+    )
   );
 
   return (
@@ -52,7 +61,7 @@ export default function AnyOrderScreen({ route: { params } }: ScreenProps<'Admin
         .map((move) => (
           <Button key={move} needsNetwork variant="danger" label={t[move]} onPress={() => setSheet(move)} />
         ))}
-      {sheet === 'ship' && <ShipSheet onShip={(body) => act.ship({ ...input, body })} onClose={close} />}
+      {sheet === 'ship' && <ShipSheet order={order} shipping={shipping} onClose={close} />}
       {(sheet === 'cancel' || sheet === 'refund') && (
         <RefundSheet
           title={t[sheet]}

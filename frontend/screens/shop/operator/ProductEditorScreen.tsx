@@ -6,33 +6,42 @@ import { PhotoRow } from '@/components/ui/Attachments';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/Form';
+import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAnyProduct } from '@/libs/hooks/shop/useCatalogEditing';
 import { useProductForm } from '@/libs/hooks/shop/useProductForm';
 import { useCommonText } from '@/libs/i18n/common';
+import { useFormat } from '@/libs/i18n/format';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
 
 export default function ProductEditorScreen({ route, navigation }: ScreenProps<'AdminProduct'>) {
   const id = route.params?.id;
   if (!id) return <Editor />;
-  return <Existing id={id} onAddDeal={() => navigation.navigate('AdminDeal', { productId: id })} />;
+  return (
+    <Existing id={id} onDeal={(dealId) => navigation.navigate('AdminDeal', { productId: id, id: dealId })} />
+  );
 }
 
-function Existing({ id, onAddDeal }: { id: string; onAddDeal: () => void }) {
+/** Opens a deal of the product, or without an id a new one. */
+type OnDeal = (id?: string) => void;
+
+function Existing({ id, onDeal }: { id: string; onDeal: OnDeal }) {
   const { products: t } = useShopOperatorText();
   const query = useAnyProduct(id);
   return query.data ? (
-    <Editor product={query.data} onAddDeal={onAddDeal} />
+    <Editor product={query.data} onDeal={onDeal} />
   ) : (
     <AwaitedScreen title={t.edit} query={query} />
   );
 }
 
-function Editor({ product, onAddDeal }: { product?: Product; onAddDeal?: () => void }) {
+function Editor({ product, onDeal }: { product?: Product; onDeal?: OnDeal }) {
   const { products: t, deals } = useShopOperatorText();
   const common = useCommonText();
   const { control, refused, pictures, save, recall } = useProductForm(product);
+  const format = useFormat();
+  const deal = product?.deal;
   const footer = (
     <>
       <FormError control={control} />
@@ -52,8 +61,18 @@ function Editor({ product, onAddDeal }: { product?: Product; onAddDeal?: () => v
           {product.recallNotice}
         </Banner>
       ) : (
-        onAddDeal && (
-          <Button small variant="secondary" icon="pricetag-outline" label={deals.add} onPress={onAddDeal} />
+        onDeal && (
+          <MenuCard>
+            {deal && (
+              <MenuRow
+                icon="pricetag"
+                label={`${deals.live} · ${format.won(deal.dealPrice)}`}
+                note={`${format.dateTime(deal.startsAt)} – ${format.dateTime(deal.endsAt)}`}
+                onPress={() => onDeal(deal.id)}
+              />
+            )}
+            <MenuRow icon="pricetag-outline" label={deals.add} onPress={() => onDeal()} />
+          </MenuCard>
         )
       )}
       <PhotoRow label={t.pictures} uploads={pictures} />

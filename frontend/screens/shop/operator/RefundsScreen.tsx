@@ -10,13 +10,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useOwedRefunds, useRetryRefund } from '@/libs/hooks/shop/useFulfilment';
 import { useFormat } from '@/libs/i18n/format';
-import { useOrderText } from '@/libs/i18n/shop/buying';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
 import { toast } from '@/libs/utils/toast';
 
 export default function RefundsScreen({ navigation }: ScreenProps<'AdminRefunds'>) {
   const { refunds: t } = useShopOperatorText();
-  const { resume } = useOrderText().cart;
   const format = useFormat();
   const retry = useRetryRefund();
 
@@ -42,15 +40,15 @@ export default function RefundsScreen({ navigation }: ScreenProps<'AdminRefunds'
         )}
       </Text>
       <Row align="stretch">
-        {subjectType === 'order' && (
-          <Button
-            grow
-            small
-            variant="secondary"
-            label={resume}
-            onPress={() => navigation.navigate('AdminOrder', { id: subjectId })}
-          />
-        )}
+        <Button
+          grow
+          small
+          variant="secondary"
+          label={t.open[subjectType]}
+          onPress={() =>
+            navigation.navigate(subjectType === 'order' ? 'AdminOrder' : 'AdminBooking', { id: subjectId })
+          }
+        />
         <Button grow small needsNetwork label={t.retry} onPress={() => sendAgain(id)} />
       </Row>
     </Card>
