@@ -47,6 +47,10 @@ test('an operator suspends a reported author, removes the post, reinstates them 
   const page = await openDesk('/admin/reports');
   await tap(page, 'Suspend member');
   await fill(page, 'Reason', 'Advertising');
+  await page.route('**/suspend', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await tap(page, 'Suspend member');
+  // The failure keeps the reason, which the next tap sends.
+  await page.getByRole('alert').filter({ visible: true }).first().waitFor();
   await tap(page, 'Suspend member');
   await see(page, 'Suspended', true);
   expect((await author.get('/me')).suspended).toBe(true);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { useCommonText } from '@/libs/i18n/common';
@@ -8,17 +7,15 @@ import { Button } from './Button';
 import { AboveKeyboard } from './Keyboard';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { TextField } from './TextField';
 
-function Question({ title, message, action, cancel, danger, field, answer }: OpenQuestion) {
+function Question({ title, message, action, cancel, danger, answer }: OpenQuestion) {
   const t = useCommonText();
-  const [text, setText] = useState('');
-  const backOut = () => answer(null);
+  const backOut = () => answer(false);
   // The modal puts it above an open sheet, and holds the focus.
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={backOut}>
       <AboveKeyboard behavior="height" style={styles.fill}>
-        <Dialog visible dismissable={text === ''} onDismiss={backOut} theme={theme} style={styles.dialog}>
+        <Dialog visible onDismiss={backOut} theme={theme} style={styles.dialog}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
@@ -28,7 +25,6 @@ function Question({ title, message, action, cancel, danger, field, answer }: Ope
               {title}
             </Text>
             {message ? <Text color="muted">{message}</Text> : null}
-            {field && <TextField {...field} multiline autoFocus value={text} onChangeText={setText} />}
             <Row align="stretch">
               <Button grow small variant="secondary" label={cancel ?? t.cancel} onPress={backOut} />
               <Button
@@ -36,8 +32,7 @@ function Question({ title, message, action, cancel, danger, field, answer }: Ope
                 small
                 variant={danger ? 'danger' : 'primary'}
                 label={action}
-                disabled={field && text.trim() === ''}
-                onPress={() => answer(text)}
+                onPress={() => answer(true)}
               />
             </Row>
           </ScrollView>
@@ -47,7 +42,7 @@ function Question({ title, message, action, cancel, danger, field, answer }: Ope
   );
 }
 
-/** Draws the question that `confirm` or `askText` is waiting on. */
+/** Draws the question that `confirm` is waiting on. */
 export function DialogHost() {
   const question = useDialog((dialog) => dialog.question);
   return question && <Question key={question.id} {...question} />;

@@ -12,27 +12,21 @@ interface Question {
 
 export interface OpenQuestion extends Question {
   id: number;
-  field?: { label: string; maxLength?: number };
-  answer: (text: string | null) => void;
+  answer: (agreed: boolean) => void;
 }
 
 export const useDialog = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
 
 let asked = 0;
 
-function ask(question: Omit<OpenQuestion, 'id' | 'answer'>): Promise<string | null> {
-  useDialog.getState().question?.answer(null);
+/** `if (await confirm({ title, action })) …` */
+export function confirm(question: Question): Promise<boolean> {
+  useDialog.getState().question?.answer(false);
   return new Promise((resolve) => {
-    function answer(text: string | null) {
+    function answer(agreed: boolean) {
       useDialog.setState({ question: null });
-      resolve(text);
+      resolve(agreed);
     }
     useDialog.setState({ question: { ...question, id: ++asked, answer } });
   });
 }
-
-/** `if (await confirm({ title, action })) …` */
-export const confirm = async (question: Question): Promise<boolean> => (await ask(question)) !== null;
-
-/** Asks for a sentence, such as a reason. Null when the person backs out. */
-export const askText = (question: Question & Required<Pick<OpenQuestion, 'field'>>) => ask(question);

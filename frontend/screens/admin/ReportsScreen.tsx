@@ -1,19 +1,21 @@
-import { MAX_REASON, reportStatuses, type ReportStatus } from '@dodam/domain/rules/account/reports';
+import { reportStatuses, type ReportStatus } from '@dodam/domain/rules/account/reports';
 import { useState } from 'react';
 import { FilterChips } from '@/components/admin/FilterChips';
+import { ReasonSheet } from '@/components/admin/ReasonSheet';
 import { ReportCard } from '@/components/admin/ReportCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Screen } from '@/components/ui/Screen';
 import { useModeration, useReportCases, type ReportCase } from '@/libs/hooks/admin/useDesk';
 import { useDeskText } from '@/libs/i18n/desk';
-import { askText, confirm } from '@/libs/stores/dialog';
+import { confirm } from '@/libs/stores/dialog';
 
 export default function ReportsScreen() {
   const { reports: t, members } = useDeskText();
   const [status, setStatus] = useState<ReportStatus>('open');
   const cases = useReportCases(status);
   const moderation = useModeration();
+  const [toSuspend, setToSuspend] = useState<ReportCase['author']>(null);
 
   const suspension = ({ author }: ReportCase) => ({
     title: members.suspendQuestion(author?.nickname ?? t.formerMember),
@@ -26,15 +28,6 @@ export default function ReportsScreen() {
     const removal = { ...t.removeQuestion, action: t.remove, danger: true };
     if (await confirm(report.targetType === 'user' ? suspension(report) : removal))
       await moderation.uphold({ params: { id: report.id } });
-  }
-
-  async function suspend(report: ReportCase) {
-    const reason = await askText({
-      ...suspension(report),
-      field: { label: members.reason, maxLength: MAX_REASON },
-    });
-    if (reason !== null && report.author)
-      await moderation.suspend({ params: { userId: report.author.userId }, body: { reason } });
   }
 
   return (
@@ -50,11 +43,21 @@ export default function ReportsScreen() {
             report={report}
             onUphold={() => uphold(report)}
             onDismiss={() => moderation.dismiss({ params: { id: report.id } })}
-            onSuspend={() => suspend(report)}
+            onSuspend={() => setToSuspend(report.author)}
           />
         )}
         empty={<EmptyState icon="flag-outline" title={t.empty} note={t.emptyNote} />}
       />
+      {toSuspend && (
+        <ReasonSheet
+          title={members.suspendQuestion(toSuspend.nickname ?? t.formerMember)}
+          note={members.suspendNote}
+          label={members.reason}
+          action={members.suspend}
+          onSend={(reason) => moderation.suspend({ params: { userId: toSuspend.userId }, body: { reason } })}
+          onClose={() => setToSuspend(null)}
+        />
+      )}
     </Screen>
   );
 }

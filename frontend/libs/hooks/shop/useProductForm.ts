@@ -7,7 +7,6 @@ import { useLeaveGuard } from '@/libs/hooks/useLeaveGuard';
 import { useScreenState } from '@/libs/hooks/useScreenState';
 import { useUploads } from '@/libs/hooks/useUploads';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
-import { askText } from '@/libs/stores/dialog';
 import { toast } from '@/libs/utils/toast';
 import { useProductEdits } from './useCatalogEditing';
 
@@ -84,16 +83,7 @@ export function useProductForm(product: Product | undefined) {
       await (product ? edits.change({ params: { id: product.id }, body }) : edits.create({ body }));
       leave();
     }),
-    async recall(id: string) {
-      const field = { label: t.recallNotice, maxLength: 500 };
-      const notice = await askText({
-        title: t.recall,
-        message: t.recallCost,
-        action: t.recall,
-        danger: true,
-        field,
-      });
-      if (notice === null) return;
+    async recall(id: string, notice: string) {
       await edits.recall({ params: { id }, body: { notice } });
       leave();
     },

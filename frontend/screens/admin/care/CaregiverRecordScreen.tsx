@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { CaregiverLine } from '@/components/admin/care/CaregiverLine';
 import { Checklist, requiredChecks, type Check } from '@/components/admin/care/Checklist';
 import { PrivateDocument } from '@/components/admin/care/PrivateDocument';
-import { ReasonSheet } from '@/components/admin/care/ReasonSheet';
+import { ReasonSheet } from '@/components/admin/ReasonSheet';
 import { ApplicationFacts } from '@/components/care/caregiver/ApplicationFacts';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Banner } from '@/components/ui/Banner';
@@ -119,7 +119,14 @@ export default function CaregiverRecordScreen({ navigation, route }: ScreenProps
           </>
         )}
       </QueryView>
-      {asking && <ReasonSheet {...t[asking]} onSend={vetting[asking]} onClose={() => setAsking(undefined)} />}
+      {asking && (
+        <ReasonSheet
+          {...t[asking]}
+          label={reason}
+          onSend={vetting[asking]}
+          onClose={() => setAsking(undefined)}
+        />
+      )}
     </Screen>
   );
 }

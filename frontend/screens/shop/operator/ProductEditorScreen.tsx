@@ -1,4 +1,6 @@
 import type { Product } from '@dodam/domain/schemas/shop/products';
+import { useState } from 'react';
+import { ReasonSheet } from '@/components/admin/ReasonSheet';
 import { AwaitedScreen } from '@/components/shop/AwaitedScreen';
 import { ProductBasics, ProductSafety, ProductStory } from '@/components/shop/operator/ProductFields';
 import { StockFields } from '@/components/shop/operator/StockFields';
@@ -42,6 +44,7 @@ function Editor({ product, onDeal }: { product?: Product; onDeal?: OnDeal }) {
   const { control, refused, pictures, save, recall } = useProductForm(product);
   const format = useFormat();
   const deal = product?.deal;
+  const [recalling, setRecalling] = useState(false);
   const footer = (
     <>
       <FormError control={control} />
@@ -81,7 +84,17 @@ function Editor({ product, onDeal }: { product?: Product; onDeal?: OnDeal }) {
       <ProductStory control={control} />
       <ProductSafety control={control} />
       {product && (
-        <Button needsNetwork variant="danger" label={t.recall} onPress={() => recall(product.id)} />
+        <Button needsNetwork variant="danger" label={t.recall} onPress={() => setRecalling(true)} />
+      )}
+      {product && recalling && (
+        <ReasonSheet
+          title={t.recall}
+          note={t.recallCost}
+          label={t.recallNotice}
+          action={t.recall}
+          onSend={(notice) => recall(product.id, notice)}
+          onClose={() => setRecalling(false)}
+        />
       )}
     </Screen>
   );

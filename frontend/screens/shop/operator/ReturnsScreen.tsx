@@ -7,6 +7,7 @@ import { ReturnCard } from '@/components/shop/orders/ReturnCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
+import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useReturnMoves, useReturns } from '@/libs/hooks/shop/useFulfilment';
 import { useOrderText } from '@/libs/i18n/shop/buying';
@@ -29,11 +30,13 @@ export default function ReturnsScreen({ navigation }: ScreenProps<'AdminReturns'
   // The key keeps an open decision from passing to the next return when a row is recycled.
   const renderItem = ({ order, ...asked }: ReturnWithOrder) => (
     <ReturnCard key={asked.id} asked={asked} order={order}>
-      <Button
-        variant="link"
-        label={buyer.order.number(order.number)}
-        onPress={() => navigation.navigate('AdminOrder', { id: order.id })}
-      />
+      <Row>
+        <Button
+          variant="link"
+          label={buyer.order.number(order.number)}
+          onPress={() => navigation.navigate('AdminOrder', { id: order.id })}
+        />
+      </Row>
       <ReturnDecision asked={asked} order={order} moves={moves} />
     </ReturnCard>
   );
