@@ -34,7 +34,10 @@ test('acceptance check 12: completing a 45,000-won booking shows 40,500 pending 
   await demo.moveClock(booking.startAt);
   await page.reload();
   await tap(page, 'Start session');
-  await see(page, 'In progress', true);
+  await see(page, 'Under way', true);
+  await tap(page, 'Care log');
+  await control(page, /meal/i).waitFor();
+  await tap(page, 'Back');
   await demo.moveClock(booking.endAt);
   await page.reload();
   await tap(page, 'Complete session');
@@ -127,6 +130,21 @@ test('hours, a day off and the pause switch each decide who finds the caregiver'
   await see(page, 'Day off', true);
   await see(page, '18:00–21:00');
   await shoot(page, 'caregiver-schedule');
+});
+
+test('a caregiver who cancels is offered the day off, so that nobody asks for it again', async () => {
+  const nuri = await approvedCaregiver(demo, 'Nuri');
+  const { booking, day } = await requestFor(demo, nuri);
+  await nuri.post(`/bookings/${booking.id}/accept`, {});
+  const later = addDays(day, 5);
+  await nuri.patch('/caregiver/profile', { daysOff: [later] });
+  const page = await demo.open(nuri, { path: '/caregiver' });
+  await tap(page, 'Cancel booking');
+  await see(page, '₩45,000');
+  await tap(page, 'Cancel booking');
+  await tap(page, 'Take it off');
+  await control(page, /2 days off planned/).waitFor();
+  expect((await nuri.get('/caregiver/profile')).profile.daysOff).toEqual([day, later]);
 });
 
 test('a new photo and rate are saved, and leaving first asks', async () => {

@@ -169,12 +169,12 @@ export const problemNotice = (booking: BookingRow, operatorId: string): Notice =
   link: `/admin/bookings/${booking.id}`,
 });
 
-const seeReason = says('Open your caregiver profile to see why.', '시터 프로필에서 사유를 확인해 주세요.');
+const seeReason = says('Tap to see why.', '눌러서 사유를 확인해 주세요.');
 
 const caregiverTexts = {
   approve: {
     title: says('You are approved as a caregiver', '시터 승인이 완료됐어요'),
-    body: says('Families nearby can now ask for you.', '이제 가까운 가족의 돌봄 요청을 받을 수 있어요.'),
+    body: says('Families nearby can now ask for you.', '이제 가까운 가정의 돌봄 요청을 받을 수 있어요.'),
     link: '/caregiver',
   },
   reject: {

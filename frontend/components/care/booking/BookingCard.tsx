@@ -1,13 +1,15 @@
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BookingMoves } from '@/libs/hooks/care/useBookingMoves';
 import { useBookingView } from '@/libs/hooks/care/useBookingView';
-import { useBookingText } from '@/libs/i18n/care';
+import { useBookingText, useSessionText } from '@/libs/i18n/care';
 import { useFormat } from '@/libs/i18n/format';
 import { MoveButtons } from './MoveButtons';
 import { StatusBadge, TimeLeft } from './StatusBadges';
@@ -20,6 +22,7 @@ interface Props {
 
 export function BookingCard({ booking: answer, moves, onOpen }: Props) {
   const t = useBookingText();
+  const { log } = useSessionText();
   const f = useFormat();
   const view = useBookingView(answer);
   const { booking, side, other } = view;
@@ -40,8 +43,8 @@ export function BookingCard({ booking: answer, moves, onOpen }: Props) {
               </Text>
             </Stack>
           </Row>
-          <Row align="flex-start">
-            <Row gap="xs" wrap grow>
+          <Row wrap justify="space-between">
+            <Row gap="xs" wrap style={styles.badges}>
               <StatusBadge status={booking.status} />
               <TimeLeft view={view} />
               {booking.unreadMessages > 0 && (
@@ -60,6 +63,9 @@ export function BookingCard({ booking: answer, moves, onOpen }: Props) {
           </Row>
         </Stack>
       </Touchable>
+      {working && booking.status === 'in_progress' && (
+        <Button small variant="secondary" icon="create-outline" label={log.title} onPress={onOpen} />
+      )}
       <MoveButtons
         small
         view={view}
@@ -69,3 +75,5 @@ export function BookingCard({ booking: answer, moves, onOpen }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 } });

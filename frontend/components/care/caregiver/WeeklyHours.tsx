@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   day: { paddingVertical: space.xs, marginRight: -space.sm },
   name: { minWidth: 36, flexShrink: 0 },
   slots: { columnGap: space.xs },
-  target: { minHeight: sizes.target, justifyContent: 'center' },
+  target: { minHeight: sizes.target, maxWidth: '100%', justifyContent: 'center' },
   slot: {
     paddingVertical: 6,
     paddingHorizontal: space.sm,

@@ -16,6 +16,7 @@ import {
 import { getEarnings } from '@dodam/domain/endpoints/care/earnings';
 import type { BookingAction } from '@dodam/domain/rules/care/bookingMoves';
 import { refundOnCancel } from '@dodam/domain/rules/care/prices';
+import { koreanDate } from '@dodam/domain/rules/time';
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
 import { useState } from 'react';
 import { call, type Input } from '@/libs/api/client';
@@ -27,6 +28,7 @@ import { serverNow } from '@/libs/stores/clock';
 import { confirm } from '@/libs/stores/dialog';
 import { toast } from '@/libs/utils/toast';
 import { useApiMutation } from '../useApi';
+import { useDayOffOffer } from './caregiver/useDayOffOffer';
 import type { BookingView } from './useBookingView';
 
 /** A move that needs something typed first. */
@@ -58,6 +60,7 @@ export function useBookingMoves() {
 
   const [form, setForm] = useState<OpenForm>();
   const review = useApiMutation(writeReview, { refreshes: outdated });
+  const offerDayOff = useDayOffOffer();
   const closeForm = () => setForm(undefined);
 
   function of({ booking, side }: BookingView): Record<BookingAction, () => unknown> {
@@ -87,7 +90,9 @@ export function useBookingMoves() {
         // The server refuses any other amount than the one that the person agreed to.
         const expectedRefund = refundOnCancel(booking, side, serverNow());
         const question = { ...cancellation(expectedRefund), cancel: questions.keep, danger: true };
-        if (await confirm(question)) await show(call(cancelBooking, { params, body: { expectedRefund } }));
+        if (!(await confirm(question))) return;
+        await show(call(cancelBooking, { params, body: { expectedRefund } }));
+        if (side === 'caregiver') await offerDayOff(koreanDate(booking.startAt));
       },
       async start() {
         const unread = booking.children.some((child) => child.cardUnread);

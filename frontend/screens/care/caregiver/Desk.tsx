@@ -2,6 +2,7 @@ import { expiresAt } from '@dodam/domain/rules/care/bookingMoves';
 import { weeklyMinutes } from '@dodam/domain/rules/care/weeklyHours';
 import { millis } from '@dodam/domain/rules/time';
 import type { CaregiverProfile } from '@dodam/domain/schemas/care/applications';
+import type { Booking } from '@dodam/domain/schemas/care/bookings';
 import { BookingCard } from '@/components/care/booking/BookingCard';
 import { MoveForms } from '@/components/care/booking/MoveForms';
 import { DeskCard } from '@/components/care/caregiver/DeskCard';
@@ -35,7 +36,14 @@ export function Desk({ profile, navigation }: Props) {
   const change = useChangeCaregiver();
   const approved = profile.status === 'approved';
   const daysOff = profile.daysOff.filter((date) => date >= today()).length;
-  const open = (id: string) => () => navigation.navigate('Booking', { id });
+  const cardOf = (booking: Booking) => (
+    <BookingCard
+      key={booking.id}
+      booking={booking}
+      moves={moves}
+      onOpen={() => navigation.navigate('Booking', { id: booking.id })}
+    />
+  );
 
   return (
     <>
@@ -45,24 +53,18 @@ export function Desk({ profile, navigation }: Props) {
           const requests = items
             .filter(({ status }) => status === 'requested')
             .sort((a, b) => millis(expiresAt(a)) - millis(expiresAt(b)));
-          const coming = items.filter(({ status }) => status !== 'requested').slice(0, UPCOMING_SHOWN);
+          const coming = items.filter(({ status }) => status === 'accepted').slice(0, UPCOMING_SHOWN);
+          const running = items.filter(({ status }) => status === 'in_progress');
           return (
             <>
+              {running.length > 0 && <Section title={t.desk.running}>{running.map(cardOf)}</Section>}
               {approved && (
                 <Section title={t.desk.requests}>
-                  {requests.map((booking) => (
-                    <BookingCard key={booking.id} booking={booking} moves={moves} onOpen={open(booking.id)} />
-                  ))}
+                  {requests.map(cardOf)}
                   {requests.length === 0 && <Text color="muted">{t.desk.noRequests}</Text>}
                 </Section>
               )}
-              {coming.length > 0 && (
-                <Section title={t.desk.upcoming}>
-                  {coming.map((booking) => (
-                    <BookingCard key={booking.id} booking={booking} moves={moves} onOpen={open(booking.id)} />
-                  ))}
-                </Section>
-              )}
+              {coming.length > 0 && <Section title={t.desk.upcoming}>{coming.map(cardOf)}</Section>}
             </>
           );
         }}

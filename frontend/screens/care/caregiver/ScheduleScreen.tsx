@@ -46,7 +46,7 @@ function ScheduleScreen({ profile, navigation }: ProfileScreenProps) {
       </Card>
       <Section
         title={format.day(day)}
-        action={{ label: daysOff.title, onPress: () => navigation.navigate('CaregiverDaysOff') }}
+        action={{ label: daysOff.set, onPress: () => navigation.navigate('CaregiverDaysOff') }}
       >
         {day >= today() && (
           <Row gap="xs" wrap>

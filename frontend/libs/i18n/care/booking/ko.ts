@@ -72,7 +72,7 @@ export const ko: typeof en = {
     },
   },
   deadlines: {
-    expire: (at) => `${at}까지 답이 없으면 비용 없이 끝나요.`,
+    expire: (at) => `${at}까지 수락되지 않으면 결제 없이 만료돼요.`,
     fullRefundEnds: (at) => `${at} 전에 취소하면 전액 환불돼요.`,
     startOpens: (at) => `${at}부터 돌봄을 시작할 수 있어요.`,
     startCloses: (at) => `${at}까지 돌봄을 시작해야 해요.`,
@@ -188,7 +188,7 @@ export const ko: typeof en = {
     cancel: '예약을 취소할까요?',
     fullRefund: (refund) => `${refund} 전액을 돌려드려요.`,
     lateRefund: (refund, paid) => `시작까지 24시간이 남지 않아 ${paid}의 절반인 ${refund}을 돌려드려요.`,
-    caregiverCancel: (refund) => `부모님께 ${refund}이 환불되고 다른 시터를 찾으셔야 해요. 수입은 없어요.`,
+    caregiverCancel: (refund) => `부모님께 바로 알리고 ${refund}을 모두 환불해요. 이 예약의 수입은 없어요.`,
     keep: '그대로 두기',
     unreadCard: {
       title: '돌봄 카드를 읽지 않고 시작할까요?',
