@@ -34,7 +34,7 @@ describe('finding', () => {
   });
 
   test('search takes any part of a title literally, in either language', async () => {
-    for (const title of ['산양분유 스틱', '수분 유지 로션', '100% 순면', 'a_b\\c'])
+    for (const title of ['산양분유 스틱', '수분 유지 로션', '달걀 과자', '100% 순면', 'a_b\\c'])
       await shop.product({ title });
     await shop.product({ title: '곰 인형', titleEn: 'Cotton Bear' });
     const expected = {
@@ -42,6 +42,8 @@ describe('finding', () => {
       ['분유'.normalize('NFD')]: ['산양분유 스틱'],
       '산양 분유': ['산양분유 스틱'],
       곰: ['곰 인형'],
+      계란: ['달걀 과자'],
+      '계란 과자': ['달걀 과자'],
       'on bea': ['곰 인형'],
       '%': ['100% 순면'],
       _: ['a_b\\c'],
@@ -90,6 +92,21 @@ describe('finding', () => {
       { childName: '하루', reason: { kind: 'age', months: 14 }, products: [{ title: 'b' }] },
       { reason: { kind: 'pregnancy', week: 6 }, products: [{ id: kit.id }] },
     ]);
+  });
+
+  test("a child's shelf leaves out what that child is allergic to", async () => {
+    const parent = await app.member();
+    await shop.product({ title: 'egg biscuit', ageMinMonths: 60, allergens: ['egg'] });
+    const add = () => parent.ok.post('/me/children', { birthDate: '2021-01-01' });
+    const [allergic, sibling] = [await add(), await add()];
+    await parent.ok.put(`/me/children/${allergic.id}/care-card`, {
+      allergens: ['egg'],
+      acceptHealthNotes: true,
+    });
+    app.clock.advance(1000);
+    const { items } = await parent.ok.get('/me/shelves');
+    const offered = items.filter(({ products }) => products.some(({ title }) => title === 'egg biscuit'));
+    expect(offered).toMatchObject([{ childId: sibling.id }]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { searchWordings } from '@dodam/domain/rules/shop/catalog';
 import { liveDeal } from '@dodam/domain/rules/shop/prices';
 import type { PageQuery } from '@dodam/domain/schemas/common';
 import type { ProductQuery } from '@dodam/domain/schemas/shop/products';
@@ -138,7 +139,8 @@ function sortOf({ sort }: ProductQuery, now: Date) {
 }
 
 export async function pageProducts(db: Db, query: ProductQuery, now: Date) {
-  const titled = query.q ? await titleHas(db, query.q) : undefined;
+  const wordings = query.q ? searchWordings(query.q) : [];
+  const titled = or(...(await Promise.all(wordings.map((words) => titleHas(db, words)))));
   const sort = sortOf(query, now);
   const dealPrice = sql`select deal_price as price_now from deals where deals.product_id = products.id and ${isLive(now)}`;
   return pageOf<FullProduct>(query, sort, async ({ after, order, limit }) => {

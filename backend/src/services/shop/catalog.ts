@@ -1,6 +1,6 @@
 import { found, notFound } from '@dodam/domain/refusals/common';
 import { usualCategories } from '@dodam/domain/rules/shop/catalog';
-import { shelfFilter, shelfReason } from '@dodam/domain/rules/shop/family';
+import { familyWarnings, shelfFilter, shelfReason } from '@dodam/domain/rules/shop/family';
 import { koreanDate } from '@dodam/domain/rules/time';
 import type { Page, PageQuery } from '@dodam/domain/schemas/common';
 import type { ProductQuery } from '@dodam/domain/schemas/shop/products';
@@ -15,6 +15,7 @@ import {
   pageProducts,
   type FullProduct,
 } from '../../repository/shop/products';
+import { childAnswer } from '../../serializer/account/children';
 import { productAnswer } from '../../serializer/shop/products';
 import { fromCatalogCache } from './catalogCache';
 
@@ -58,7 +59,10 @@ export async function myShelves(ctx: Context, actor: Actor) {
     const { items } = await fromCatalogCache(ctx, `shelf ${JSON.stringify(reason)}`, () =>
       browseProducts(ctx, query),
     );
-    return items.length > 0 ? [{ childId: child.id, childName: child.name, reason, products: items }] : [];
+    // Nothing is recommended for a child that would then carry a warning about that child.
+    const family = [childAnswer(ctx.cipher, child)];
+    const products = items.filter((product) => familyWarnings(product, family, today).length === 0);
+    return products.length > 0 ? [{ childId: child.id, childName: child.name, reason, products }] : [];
   });
   return { items: (await Promise.all(shelves)).flat(), nextCursor: null };
 }

@@ -25,6 +25,24 @@ export const categoryName = (category: string, language: Language): string =>
 export const inLanguage = (language: Language, text: string, english: string | null): string =>
   language === 'en' && english ? english : text;
 
+// Everyday pairs, of which a title holds only one.
+const sameThings = [
+  ['계란', '달걀'],
+  ['쇠고기', '소고기'],
+  ['유모차', '유아차'],
+  ['쪽쪽이', '공갈젖꼭지'],
+  ['내복', '내의'],
+  ['nappy', 'diaper'],
+  ['pram', 'stroller'],
+] as const;
+
+/** What was typed, and the same with a thing's other name. */
+export function searchWordings(words: string): string[] {
+  const typed = words.toLowerCase();
+  const others = sameThings.flatMap(([a, b]) => [typed.replace(a, b), typed.replace(b, a)]);
+  return [words, ...others.filter((other) => other !== typed)];
+}
+
 export const ratingAverage = (sum: number, count: number): number =>
   count === 0 ? 0 : Math.round((sum * 10) / count) / 10;
 
