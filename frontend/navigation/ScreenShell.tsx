@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
+import { forgetIdleAnswers } from '@/libs/api/queryClient';
 import { ScreenStateContext } from '@/libs/hooks/useScreenState';
 
 /** Around every screen: tells its frame and queries where it stands, and keeps its crash to itself. */
@@ -14,7 +15,7 @@ export function ScreenShell({ root, children }: { root?: boolean; children: Reac
 
   return (
     <ScreenStateContext value={state}>
-      <CrashBoundary>{children}</CrashBoundary>
+      <CrashBoundary onRetry={forgetIdleAnswers}>{children}</CrashBoundary>
     </ScreenStateContext>
   );
 }

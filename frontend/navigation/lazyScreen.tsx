@@ -1,23 +1,25 @@
-import { useEffect, useState, type ComponentType } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
+import { useCallback, useEffect, useState, type ComponentType } from 'react';
+import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { CardSkeletons } from '@/components/ui/Skeleton';
+import { useOnline } from '@/libs/stores/connection';
 import type { ScreenLoader } from './route';
 
-/** Loads a screen when it is first shown. Unlike `React.lazy`, it can try again after a failed download. */
+/** Loads a screen when it is first shown. Unlike `React.lazy`, it tries again when asked, and on reconnecting. */
 export function lazyScreen(load: ScreenLoader): ComponentType<object> {
   let cached: { default: ComponentType<object> } | undefined;
   const loadOnce = async () => (cached ??= (await load()) as NonNullable<typeof cached>);
 
   return function LazyScreen(props) {
     const [loaded, setLoaded] = useState(cached);
-    const { showBoundary } = useErrorBoundary();
-    useEffect(() => void loadOnce().then(setLoaded, showBoundary), [showBoundary]);
+    const [error, setError] = useState<unknown>();
+    const online = useOnline();
+    const refetch = useCallback(() => loadOnce().then(setLoaded, setError), []);
+    useEffect(() => void refetch(), [refetch, online]);
 
     if (loaded) return <loaded.default {...props} />;
     return (
       <Screen>
-        <CardSkeletons />
+        <QueryView query={{ data: undefined, error, refetch }}>{() => null}</QueryView>
       </Screen>
     );
   };

@@ -17,6 +17,8 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-export const CrashBoundary = ({ children }: { children: ReactNode }) => (
-  <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+export const CrashBoundary = ({ onRetry, children }: { onRetry?: () => void; children: ReactNode }) => (
+  <ErrorBoundary FallbackComponent={Crashed} onReset={onRetry}>
+    {children}
+  </ErrorBoundary>
 );

@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { database } from '@/libs/device/database';
+import { isOnline } from '@/libs/stores/connection';
 import { useSession } from '@/libs/stores/session';
 import type { Answer, Input } from './client';
 import { hasCode, isRefusal } from './errors';
@@ -50,6 +51,11 @@ export const keyOf = <E extends Endpoint>(endpoint: E, input?: Input<E>) =>
 /** Fetches again what these endpoints answered: now if it is on screen, else when next shown. */
 export async function refresh(...endpoints: Endpoint[]): Promise<void> {
   await Promise.all(endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+}
+
+/** An answer that crashes its screen would do so at every retry, before it could be fetched again. */
+export function forgetIdleAnswers(): void {
+  if (isOnline()) queryClient.removeQueries({ type: 'inactive' });
 }
 
 /** Puts an answer where `useApiQuery(endpoint, input)` reads it. */
