@@ -4,7 +4,7 @@ import type { Action } from '@/libs/hooks/useAction';
 import { sizes, space } from '@/styles/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Divider, Stack } from './Layout';
+import { Divider, Split } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,7 +37,11 @@ export function MenuRow({ label, note, icon, value, danger, onPress }: Props) {
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={danger ? 'error' : 'rose'} />}
-      <Stack gap="none" grow>
+      <Split
+        end={
+          typeof value === 'string' || typeof value === 'number' ? <Text color="muted">{value}</Text> : value
+        }
+      >
         <Text variant="large" color={danger ? 'error' : 'text'}>
           {label}
         </Text>
@@ -46,8 +50,7 @@ export function MenuRow({ label, note, icon, value, danger, onPress }: Props) {
             {note}
           </Text>
         ) : null}
-      </Stack>
-      {typeof value === 'string' || typeof value === 'number' ? <Text color="muted">{value}</Text> : value}
+      </Split>
       {onPress && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );

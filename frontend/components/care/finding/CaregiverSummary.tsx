@@ -47,8 +47,8 @@ export function CaregiverSummary({ caregiver, picked, ...press }: Props) {
         <Row gap="md">
           <Avatar name={nickname} url={caregiver.photoUrl} size={52} />
           <Stack gap="none" grow>
-            <Row justify="space-between">
-              <Row gap="xs" grow>
+            <Row justify="space-between" gap="xs" wrap>
+              <Row gap="xs" style={styles.name}>
                 <Text variant="subheading">{nickname}</Text>
                 {caregiver.saved && <Icon name="heart" size={14} />}
               </Row>
@@ -83,6 +83,7 @@ export function CaregiverSummary({ caregiver, picked, ...press }: Props) {
 }
 
 const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
   picked: { borderColor: colors.rose },
   off: { opacity: 0.6 },
 });

@@ -65,13 +65,13 @@ export function WhenCard({ search }: { search: CareSearch }) {
   return (
     <Card tone="brand">
       <Section large title={t.question} />
-      <Row align="stretch">
+      <Row align="stretch" wrap>
         {fields.map(({ label, icon, value }) => (
           <Touchable
             key={icon}
             label={clsx(label, value)}
             onPress={() => setOpen(true)}
-            style={[fieldBox, { flex: 1 }]}
+            style={[fieldBox, { flexGrow: 1 }]}
           >
             <Icon name={icon} size={18} />
             <Text color={value ? 'text' : 'muted'}>{value ?? label}</Text>

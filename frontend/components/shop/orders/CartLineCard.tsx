@@ -142,7 +142,7 @@ function Remedy({ line, onOpen, onQty, onAlert }: Omit<Props, 'warnings'>) {
 }
 
 const styles = StyleSheet.create({
-  goods: { flex: 1, flexDirection: 'row', gap: space.md },
+  goods: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   faded: { opacity: 0.6 },
   remove: { marginTop: -10, marginRight: -space.md },
   remedy: { marginBottom: -space.sm, marginTop: -space.xs },

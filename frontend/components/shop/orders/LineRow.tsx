@@ -1,7 +1,7 @@
 import type { CartLine } from '@dodam/domain/schemas/shop/cart';
 import type { OrderLine } from '@dodam/domain/schemas/shop/orders';
 import type { ReactNode } from 'react';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Row, Split } from '@/components/ui/Layout';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
@@ -20,14 +20,13 @@ export function LineRow({ line, qty = line.qty, children }: Props) {
   return (
     <Row gap="md">
       <Picture url={line.image} width={52} />
-      <Stack gap="none" grow align="flex-start">
+      <Split end={<Text variant="label">{won(line.unitPrice * qty)}</Text>}>
         <Text>{goods.title(line)}</Text>
         <Text variant="small" color="muted">
           {goods.option(line) || won(line.unitPrice)} × {qty}
         </Text>
         {children}
-      </Stack>
-      <Text variant="label">{won(line.unitPrice * qty)}</Text>
+      </Split>
     </Row>
   );
 }
