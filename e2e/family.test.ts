@@ -1,7 +1,7 @@
 import { DAY } from '@dodam/domain/rules/time';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { control, fill, gone, see, shoot, tap, text, useDemo } from './support/app';
+import { control, fill, see, shoot, tap, text, useDemo } from './support/app';
 
 const demo = useDemo();
 const inDays = async (days: number) => new Date(+(await demo.now()) + days * DAY).toISOString().slice(0, 10);
@@ -20,8 +20,9 @@ test('a due date becomes a birth date, and the next stage is suggested', async (
   await tap(page, 'The baby is here');
   await fill(page, 'Name or nickname', 'Bom');
   await tap(page, 'Save');
-  await see(page, '0 months');
+  await see(page, 'Born today');
   await tap(page, 'Back');
+  await see(page, 'No care card yet');
   await tap(page, 'Change it');
   await see(page, 'Mangwon 1-dong · Newborn');
   expect((await mother.get('/me/children')).items).toMatchObject([{ name: 'Bom', dueDate: null }]);
@@ -31,12 +32,13 @@ test('a removed pregnancy is not mentioned again, on screen or on the device', a
   const mother = await demo.member({ stage: 'pregnant' });
   await mother.post('/me/children', { name: 'Sprout', dueDate: await inDays(60) });
   const page = await demo.open(mother);
+  await see(page, 'For Sprout');
   await tap(page, 'My', 'tab');
   await tap(page, /Sprout/);
   await tap(page, 'Remove');
   await see(page, 'We will not mention it again.');
   await tap(page, 'Remove');
-  await gone(page, 'Sprout');
+  await control(page, 'Add a child').waitFor();
   await tap(page, 'Shop', 'tab');
   await expect
     .poll(() => page.evaluate('JSON.stringify(localStorage) + document.body.textContent'))
@@ -55,7 +57,7 @@ test('a care card needs consent for its first health note, and keeps what was ty
   await see(page, '건강 정보 보관에 동의해 주세요');
   await tap(page, /동의해요/, 'checkbox');
   await tap(page, '저장');
-  await control(page, /돌봄 카드 알류/).waitFor();
+  await control(page, /돌봄 카드 달걀/).waitFor();
   expect(await parent.get(`/me/children/${child.id}/care-card`)).toMatchObject({
     allergens: ['egg'],
     routine: '20시 취침',

@@ -51,7 +51,7 @@ test('in Korean: a search inside a compound, an allergy warning that does not bl
   await tap(page, '검색');
   await fill(page, '상품 검색', '쿠키');
   await tap(page, /아기 달걀 쿠키/);
-  await see(page, '하루 알레르기 주의. 알류 성분이 들어 있어요.');
+  await see(page, '하루 알레르기 주의. 달걀(알류) 성분이 들어 있어요.');
   await tap(page, '장바구니 담기');
   await tap(page, /^장바구니 \(1\)/);
   await expect.poll(totals(page)).toContain('총 결제 금액 9,500원');

@@ -1,4 +1,3 @@
-import { allergenNames } from '@dodam/domain/rules/account/allergens';
 import { isUnborn } from '@dodam/domain/rules/account/children';
 import type { Child } from '@dodam/domain/schemas/account/children';
 import { useState } from 'react';
@@ -26,7 +25,7 @@ function ChildDetails({ child, navigation }: Pick<ScreenProps<'Child'>, 'navigat
   const [sheet, setSheet] = useState<'edit' | 'birth'>();
   const { id } = child;
   const [name, unborn, date] = [format.childName(child), isUnborn(child), child.birthDate ?? child.dueDate];
-  const allergies = child.allergens.map((allergen) => format.localized(allergenNames[allergen])).join(', ');
+  const allergies = format.allergens(child.allergens);
   const Editor = sheet === 'birth' ? BirthSheet : ChildSheet;
 
   async function remove() {

@@ -101,8 +101,8 @@ function ProductPage({
         choice={choice}
         nearbyFamilies={standing?.nearbyFamilies}
         reminders={useDealReminders()}
+        warnings={<FamilyWarnings warnings={useFamilyWarnings()(product)} />}
       />
-      <FamilyWarnings warnings={useFamilyWarnings()(product)} />
       <ChoiceFields
         options={options}
         choice={choice}

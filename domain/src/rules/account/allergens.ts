@@ -2,7 +2,7 @@ import type { Localized } from '../language';
 
 /** The allergens that Korean food labels must declare. Care cards and products share the list. */
 export const allergenNames = {
-  egg: { en: 'Egg', ko: '알류' },
+  egg: { en: 'Egg', ko: '달걀(알류)' },
   milk: { en: 'Milk', ko: '우유' },
   buckwheat: { en: 'Buckwheat', ko: '메밀' },
   peanut: { en: 'Peanut', ko: '땅콩' },

@@ -1,4 +1,3 @@
-import { allergenNames } from '@dodam/domain/rules/account/allergens';
 import { useState } from 'react';
 import { ChildSheet } from '@/components/account/ChildForm';
 import { Banner } from '@/components/ui/Banner';
@@ -34,7 +33,7 @@ export function WhoSection({
         )}
       </QueryView>
       {choice.chosen.map((child) => {
-        const allergies = child.allergens.map((allergen) => f.localized(allergenNames[allergen])).join(', ');
+        const allergies = f.allergens(child.allergens);
         return (
           <Banner
             key={child.id}

@@ -1,4 +1,3 @@
-import { allergenNames } from '@dodam/domain/rules/account/allergens';
 import type { BookingSide } from '@dodam/domain/rules/care/bookingMoves';
 import type { CareSheet } from '@dodam/domain/schemas/care/sessions';
 import { Badge } from '@/components/ui/Badge';
@@ -39,7 +38,7 @@ export function ChildCard({ child, side, onEdit }: Props & { onEdit: () => void 
   const t = useSessionText().sheet;
   const f = useFormat();
   const { card, ageMonths } = child;
-  const allergens = card.allergens.map((allergen) => f.localized(allergenNames[allergen])).join(', ');
+  const allergens = f.allergens(card.allergens);
   const allergies = [allergens, card.allergyNotes].filter(Boolean).join('\n');
   return (
     <Card gap="md">

@@ -8,6 +8,7 @@ import { Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
 import type { ProductValues } from '@/libs/hooks/shop/useProductForm';
+import { useFormat } from '@/libs/i18n/format';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
 import { toggled } from '@/libs/utils/toggled';
 import { CategoryField } from './CategoryField';
@@ -49,7 +50,7 @@ export function ProductStory({ control }: Props) {
 
 export function ProductSafety({ control }: Props) {
   const { products: t } = useShopOperatorText();
-  const goods = useGoodsText();
+  const format = useFormat();
   const { value: stated, onChange } = useController({ control, name: 'allergens' }).field;
   return (
     <Section title={t.safety}>
@@ -69,7 +70,7 @@ export function ProductSafety({ control }: Props) {
               <Chip
                 key={name}
                 multiple
-                label={goods.allergens([name])}
+                label={format.allergens([name])}
                 selected={stated.includes(name)}
                 onPress={() => onChange(toggled(stated, name))}
               />

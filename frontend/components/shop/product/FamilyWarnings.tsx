@@ -1,19 +1,17 @@
 import type { FamilyWarning } from '@dodam/domain/rules/shop/family';
 import { Banner } from '@/components/ui/Banner';
-import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
 import { useFormat } from '@/libs/i18n/format';
 import { useShopText } from '@/libs/i18n/shop/browsing';
 
 export function FamilyWarnings({ warnings }: { warnings: FamilyWarning[] }) {
   const { warnings: t } = useShopText();
   const format = useFormat();
-  const goods = useGoodsText();
   return warnings.map((warning) => {
     const name = format.childName({ name: warning.childName });
     const key = warning.kind + warning.childId;
     return warning.kind === 'allergy' ? (
       <Banner key={key} tone="error" icon="medkit" title={t.allergy(name)}>
-        {t.contains(goods.allergens(warning.allergens))}
+        {t.contains(format.allergens(warning.allergens))}
       </Banner>
     ) : (
       <Banner key={key} tone="warning" title={t.tooYoung(name, format.months(warning.months))}>

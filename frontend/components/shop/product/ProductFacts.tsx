@@ -6,10 +6,12 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
+import { useFormat } from '@/libs/i18n/format';
 import { useShopText } from '@/libs/i18n/shop/browsing';
 
 export function ProductFacts({ product }: { product: Product }) {
   const { product: t } = useShopText();
+  const format = useFormat();
   const goods = useGoodsText();
   const { ageMinMonths, ageMaxMonths, allergens } = product;
   const passages = [
@@ -19,7 +21,7 @@ export function ProductFacts({ product }: { product: Product }) {
   const facts = [
     [t.age, (ageMinMonths ?? ageMaxMonths) === null ? null : t.ageRange(ageMinMonths ?? 0, ageMaxMonths)],
     [t.kcNumber, product.kcNumber],
-    [t.allergens, allergens && (goods.allergens(allergens) || t.noAllergens)],
+    [t.allergens, allergens && (format.allergens(allergens) || t.noAllergens)],
     [t.returns, t.returnTerms(RETURN_DAYS, FAULT_MONTHS)],
   ];
 

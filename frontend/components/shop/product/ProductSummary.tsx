@@ -1,6 +1,7 @@
 import { MAX_NEARBY_FAMILIES } from '@dodam/domain/rules/shop/catalog';
 import { FREE_SHIPPING_FROM, SHIPPING_FEE, shippingFor } from '@dodam/domain/rules/shop/prices';
 import type { Product } from '@dodam/domain/schemas/shop/products';
+import type { ReactNode } from 'react';
 import { Price } from '@/components/shop/catalog/Price';
 import { RatingLine } from '@/components/shop/catalog/RatingLine';
 import { RemindButton } from '@/components/shop/catalog/RemindButton';
@@ -22,9 +23,11 @@ interface Props {
   choice: ProductChoice;
   nearbyFamilies: number | null | undefined;
   reminders: DealReminders;
+  /** Straight under the price, before anything that sells. */
+  warnings: ReactNode;
 }
 
-export function ProductSummary({ product, choice, nearbyFamilies, reminders }: Props) {
+export function ProductSummary({ product, choice, nearbyFamilies, reminders, warnings }: Props) {
   const t = useShopText();
   const format = useFormat();
   const { neighborhood } = useMe();
@@ -60,6 +63,7 @@ export function ProductSummary({ product, choice, nearbyFamilies, reminders }: P
         <Price variant="display" unitPrice={choice.unitPrice} listPrice={choice.listPrice} />
         <RatingLine product={product} note={shipping} />
       </Stack>
+      {warnings}
       {nextDeal && !nextHasStarted && !choice.deal && (
         <Banner
           icon="alarm"

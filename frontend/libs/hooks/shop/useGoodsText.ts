@@ -1,4 +1,3 @@
-import { allergenNames, type Allergen } from '@dodam/domain/rules/account/allergens';
 import { categoryName, inLanguage } from '@dodam/domain/rules/shop/catalog';
 import type { ProductOption } from '@dodam/domain/schemas/shop/products';
 import { useLanguage } from '@/libs/stores/settings';
@@ -23,6 +22,5 @@ export function useGoodsText() {
     label: (option: ProductOption) => pick(option.label, option.labelEn),
     option: (line: WithOption) => pick(line.optionLabel ?? '', line.optionLabelEn),
     category: (category: string) => categoryName(category, language),
-    allergens: (list: readonly Allergen[]) => list.map((name) => allergenNames[name][language]).join(', '),
   };
 }

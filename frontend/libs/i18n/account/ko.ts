@@ -14,7 +14,7 @@ export const ko: typeof en = {
     otherContact: '다른 번호나 이메일 쓰기',
     offline: '로그인하려면 인터넷 연결이 필요해요.',
     samples: '체험 계정으로 둘러보기',
-    sample: { parent: '부모', caregiver: '돌봄 이웃', operator: '운영자' },
+    sample: { parent: '부모', caregiver: '시터', operator: '운영자' },
   },
   setup: {
     titles: ['내 정보', '우리 아이', '우리 동네'],
@@ -26,7 +26,7 @@ export const ko: typeof en = {
     acceptTerms: '이용약관과 개인정보 처리방침에 동의해요',
     acceptMarketing: '특가 소식을 받을게요 (선택)',
     childQuestion: '아이를 소개해 주세요',
-    childNote: '나이에 맞는 상품과 돌봄 이웃을 찾아 드려요. 아이 이름은 커뮤니티에 공개되지 않아요.',
+    childNote: '나이에 맞는 상품과 시터를 찾아 드려요. 아이 이름은 커뮤니티에 공개되지 않아요.',
     skip: '나중에 할게요',
     homeQuestion: '어느 동네에 사세요?',
     homeNote: '이웃에게는 동네 이름만 보이고, 주소는 보이지 않아요.',
@@ -76,7 +76,7 @@ export const ko: typeof en = {
   my: {
     orders: '주문 내역',
     bookings: '돌봄 예약',
-    saved: '찜',
+    saved: '찜한 상품',
     earn: '돌봄 이웃으로 활동하기',
     caregiving: '돌봄 활동',
     language: '언어',

@@ -6,7 +6,7 @@ export const en = {
   suspended:
     'Your account is suspended. You can still see your orders and bookings, but you cannot post or book.',
   suggestion: {
-    question: (stage: string) => `Time flies. Change your stage to ${stage}?`,
+    question: (stage: string) => `A new chapter. Change your stage to ${stage}?`,
     accept: 'Change it',
     decline: 'Not now',
   },
@@ -27,6 +27,8 @@ export const en = {
     details: 'Name and date',
     careCard: 'Care card',
     careCardNote: 'Enter an allergy once: we warn you in the shop, and brief the caregiver.',
+    writeCard: 'No care card yet',
+    allergic: (allergens: string) => `Allergic to: ${allergens}`,
     arrived: 'The baby is here',
     congratulations: 'Congratulations!',
     remove: 'Remove',

@@ -5,7 +5,7 @@ export const ko: typeof en = {
   addresses: '주소 관리',
   suspended: '이용이 정지된 계정이에요. 주문과 예약 내역은 볼 수 있지만 글쓰기와 돌봄 예약은 할 수 없어요.',
   suggestion: {
-    question: (stage) => `벌써 이만큼 자랐네요. 육아 단계를 ‘${stage}’ 단계로 바꿀까요?`,
+    question: (stage) => `아이에게 맞춰 ‘${stage}’ 단계로 바꿀까요?`,
     accept: '바꾸기',
     decline: '그대로 두기',
   },
@@ -26,6 +26,8 @@ export const ko: typeof en = {
     details: '이름과 날짜',
     careCard: '돌봄 카드',
     careCardNote: '알레르기를 한 번만 적어 두면 쇼핑할 때 알려 드리고, 시터에게도 전해 드려요.',
+    writeCard: '돌봄 카드를 써 주세요',
+    allergic: (allergens) => `${allergens} 알레르기`,
     arrived: '아기가 태어났어요',
     congratulations: '출산을 축하해요!',
     remove: '삭제',

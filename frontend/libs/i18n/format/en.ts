@@ -15,6 +15,7 @@ export const en = {
   minutes: (n: number) => `${n} min`,
   hours: (n: number) => counted(n, 'hour'),
   days: (n: number) => counted(n, 'day'),
+  daysOld: (n: number) => (n > 0 ? `${counted(n, 'day')} old` : 'Born today'),
   monthsOld: (n: number) => counted(n, 'month'),
   yearsOld: (n: number) => counted(n, 'year'),
   pregnancyWeek: (n: number) => `Week ${n}`,

@@ -1,7 +1,9 @@
+import { allergenNames, type Allergen } from '@dodam/domain/rules/account/allergens';
 import { ageInMonths, pregnancyWeek, type ChildDates } from '@dodam/domain/rules/account/children';
 import type { Language, Localized } from '@dodam/domain/rules/language';
 import {
   DAY,
+  daysBetween,
   HOUR,
   koreanDate,
   koreanTime,
@@ -83,11 +85,13 @@ function formatsIn(language: Language, words: typeof en) {
     },
     /** An age in months: "14 months", "4 years". */
     months,
-    /** "14 months" or "Week 34"; empty without a date. */
+    /** "3 days old", "14 months" or "Week 34"; empty without a date. */
     age({ birthDate, dueDate }: ChildDates) {
-      if (birthDate) return months(ageInMonths(birthDate, today()));
-      return dueDate ? words.pregnancyWeek(pregnancyWeek(dueDate, today())) : '';
+      if (!birthDate) return dueDate ? words.pregnancyWeek(pregnancyWeek(dueDate, today())) : '';
+      const age = ageInMonths(birthDate, today());
+      return age > 0 ? months(age) : words.daysOld(daysBetween(birthDate, today()));
     },
+    allergens: (list: readonly Allergen[]) => list.map((name) => allergenNames[name][language]).join(', '),
     /** A child's name is optional. */
     childName: ({ name }: { name: string }) => name || words.baby,
     neighborhood: (place: { name: string; nameEn: string }) =>

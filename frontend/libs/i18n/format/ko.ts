@@ -10,6 +10,7 @@ export const ko: typeof en = {
   minutes: (n) => `${n}분`,
   hours: (n) => `${n}시간`,
   days: (n) => `${n}일`,
+  daysOld: (n) => (n > 0 ? `생후 ${n}일` : '오늘 태어났어요'),
   monthsOld: (n) => `${n}개월`,
   yearsOld: (n) => `만 ${n}세`,
   pregnancyWeek: (n) => `임신 ${n}주`,

@@ -10,7 +10,7 @@ export const ko: typeof en = {
       parent: '필요한 시간에 가능한, 확인된 이웃을 찾아보세요.',
       caregiver: '가까운 가정의 요청이 여기에 도착해요.',
     },
-    findCare: '돌봄 이웃 찾기',
+    findCare: '시터 찾기',
     unread: (count) => `새 메시지 ${count}개`,
     cardUnread: '돌봄 카드 확인 필요',
     problem: '문제 확인 중',
@@ -213,7 +213,7 @@ export const ko: typeof en = {
     hint: '다른 분께는 육아 단계만 보이고, 닉네임과 아이 이름은 보이지 않아요.',
     noRating: '별점을 골라 주세요.',
     send: '후기 등록',
-    sent: '후기 고마워요.',
+    sent: '후기를 남겨 주셔서 고마워요',
     title: '후기',
   },
 };

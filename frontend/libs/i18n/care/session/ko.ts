@@ -48,7 +48,7 @@ export const ko: typeof en = {
     offline: '휴대폰에 저장된 내용이에요. 전화는 걸 수 있어요.',
     allergies: '알레르기',
     medicine: '약',
-    routine: '생활 습관',
+    routine: '하루 일과',
     comfort: '달래는 방법',
     emergencyContact: '비상 연락처',
     notStated: '적힌 내용 없음',
