@@ -15,8 +15,9 @@ const steps: Record<string, (ctx: Context, people: SamplePeople) => Promise<void
 /** Jobs that keep the samples lively. */
 export const sampleJobs: Job[] = [sampleDealsJob];
 
-export const seedSamples = (ctx: Context) =>
+export const seedSamples = (ctx: Context, onStart?: () => void) =>
   once(ctx.db, 'samples', async () => {
+    onStart?.();
     const people = await samplePeople(ctx);
     for (const [name, step] of Object.entries(steps)) await once(ctx.db, name, () => step(ctx, people));
   });
