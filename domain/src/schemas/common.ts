@@ -60,7 +60,6 @@ export const timelineEntry = z.object({
   at: instant,
   note: z.string().nullable(),
 });
-export type TimelineEntry = z.input<typeof timelineEntry>;
 
 /** RFC 9457. */
 export const problem = z.looseObject({

@@ -80,5 +80,3 @@ export async function startBridge() {
   });
   return Object.assign(bridge, server);
 }
-
-export type Bridge = Awaited<ReturnType<typeof startBridge>>;

@@ -42,4 +42,3 @@ export const signedIn = z.object({ accessToken: z.string(), refreshToken: z.stri
 export type SignedIn = z.input<typeof signedIn>;
 
 export const blockedMember = z.object({ userId: z.string(), nickname: z.string(), createdAt: instant });
-export type BlockedMember = z.input<typeof blockedMember>;

@@ -10,7 +10,6 @@ export const neighborhoodName = neighborhood.pick({ id: true, name: true, nameEn
 
 /** Says only what an operator checked, and when. */
 export const badge = z.object({ kind: z.enum(['id', 'certificate']), checkedAt: instant });
-export type Badge = z.input<typeof badge>;
 
 /** What any member may know of a caregiver. */
 export const publicCaregiver = z.object({
@@ -73,4 +72,3 @@ export const caregiverResults = page(caregiverCard).extend({
     .array(span.extend({ caregivers: z.number() }))
     .describe('When nobody is free: the nearest times at which someone is'),
 });
-export type CaregiverResults = z.input<typeof caregiverResults>;

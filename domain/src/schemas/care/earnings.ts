@@ -32,7 +32,6 @@ export const payout = z.object({
 export type Payout = z.input<typeof payout>;
 
 export const payoutDetail = payout.extend({ earnings: z.array(earning) });
-export type PayoutDetail = z.input<typeof payoutDetail>;
 
 export const earnings = z.object({
   pending: z.number().describe('All that is not yet paid'),
@@ -51,6 +50,5 @@ export const earnings = z.object({
 export type Earnings = z.input<typeof earnings>;
 
 export const operatorPayout = payout.extend({ nickname: z.string(), attempts: z.number() });
-export type OperatorPayout = z.input<typeof operatorPayout>;
 
 export const payoutQuery = pageQuery.extend({ status: z.enum(payoutStatuses).optional() });

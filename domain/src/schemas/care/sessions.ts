@@ -37,7 +37,6 @@ export const bookingPulse = z.object({
   messageCount: z.number().describe('When it rises, fetch the messages again'),
   unreadMessages: z.number(),
 });
-export type BookingPulse = z.input<typeof bookingPulse>;
 
 export const messageInput = z.object({ body: text(1000) });
 

@@ -42,4 +42,3 @@ export const freeTimesQuery = z.object({
 export const freeTimeList = z.object({
   free: z.array(span).describe('Runs 12 hours past the last day, for a booking that starts on it'),
 });
-export type FreeTimes = z.input<typeof freeTimeList>;

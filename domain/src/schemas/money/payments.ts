@@ -16,7 +16,6 @@ export const refund = z.object({
   createdAt: instant,
   paidAt: instant.nullable(),
 });
-export type Refund = z.input<typeof refund>;
 
 export const owedRefund = refund.extend({
   subjectType: z.enum(['order', 'booking']),

@@ -58,7 +58,6 @@ export type Cart = z.input<typeof cart>;
 export const quote = cart.extend({
   reusesOrder: z.boolean().describe('These are the lines of `unpaidOrder`, so its prices are shown'),
 });
-export type Quote = z.input<typeof quote>;
 
 /** The whole cart, some of it (`itemIds`), or goods bought past it (`lines`). */
 export const selection = z

@@ -64,7 +64,6 @@ export const listedDeal = deal.extend({ product });
 export type ListedDeal = z.input<typeof listedDeal>;
 
 export const productSorts = ['newest', 'rating', 'reviews', 'price_low', 'price_high'] as const;
-export type ProductSort = (typeof productSorts)[number];
 
 const wholeNumber = (max: number) => z.coerce.number<number>().int().min(0).max(max).optional();
 
