@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
 import { firstRow, onlyRow, type Db } from '../../core/database/db';
 import { installation } from '../../models/account/installation';
@@ -28,7 +29,14 @@ export async function ping(db: Db): Promise<void> {
   await db.rows(sql`select 1`);
 }
 
+/** One table at a time, since the embedded database answers no call while it works. */
 export async function tidyDatabase(db: Db): Promise<void> {
-  await db.driver.script('vacuum analyze');
+  const tables = await db.rows<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname in ('public', 'pg_catalog')`,
+  );
+  for (const { name } of tables) {
+    await db.rows(sql`vacuum analyze ${sql.identifier(name)}`);
+    await nextTurn();
+  }
   await db.driver.script('checkpoint');
 }
