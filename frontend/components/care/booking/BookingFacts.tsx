@@ -1,6 +1,7 @@
 import { isActive, type BookingEvent } from '@dodam/domain/rules/care/bookingMoves';
 import { spanMinutes } from '@dodam/domain/rules/care/spans';
 import { streetOf } from '@/components/account/AddressLines';
+import { RefundRows } from '@/components/account/RefundRows';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -73,9 +74,7 @@ export function Money({ view: { booking, side } }: Props) {
         />
         {side === 'parent' ? (
           <>
-            {refunds.map(({ id, status, amount }) => (
-              <AmountRow key={id} label={t.refund[status]} value={f.won(-amount)} />
-            ))}
+            <RefundRows refunds={refunds} />
             <Divider />
             <AmountRow
               total

@@ -1,13 +1,12 @@
 import type { Order, OrderLine } from '@dodam/domain/schemas/shop/orders';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AddressLines } from '@/components/account/AddressLines';
-import { Badge } from '@/components/ui/Badge';
+import { RefundRows } from '@/components/account/RefundRows';
 import { Card } from '@/components/ui/Card';
-import { Divider, Row } from '@/components/ui/Layout';
+import { Divider } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/libs/i18n/format';
 import { useOrderText } from '@/libs/i18n/shop/buying';
 import { LineRow } from './LineRow';
 import { Totals } from './Totals';
@@ -20,7 +19,6 @@ interface Props {
 /** The goods, the money in both directions, and the address. */
 export function Receipt({ order, renderLine = (line) => <LineRow line={line} /> }: Props) {
   const t = useOrderText();
-  const format = useFormat();
   return (
     <>
       <Card gap="md">
@@ -29,17 +27,7 @@ export function Receipt({ order, renderLine = (line) => <LineRow line={line} /> 
         ))}
         <Divider />
         <Totals amounts={order} label={order.paidAt ? t.order.paid : undefined} />
-        {order.refunds.map(({ id, amount, status, paidAt, createdAt }) => (
-          <Row key={id} wrap>
-            <Text color="muted">
-              {t.order.refund} · {format.date(paidAt ?? createdAt)}
-            </Text>
-            <Badge tone={status === 'paid' ? 'good' : 'warning'}>{t.order.refundStates[status]}</Badge>
-            <Text variant="label" align="right" style={styles.amount}>
-              {format.won(amount)}
-            </Text>
-          </Row>
-        ))}
+        <RefundRows refunds={order.refunds} />
       </Card>
       <Card>
         <Section title={t.deliverTo}>
@@ -50,5 +38,3 @@ export function Receipt({ order, renderLine = (line) => <LineRow line={line} /> 
     </>
   );
 }
-
-const styles = StyleSheet.create({ amount: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import { operatorActions, type OperatorAction } from '@dodam/domain/rules/care/operatorActions';
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
 import { useState } from 'react';
+import { RefundRows } from '@/components/account/RefundRows';
 import { BookingSummary } from '@/components/admin/care/BookingSummary';
 import { DecisionSheet } from '@/components/admin/care/DecisionSheet';
 import { ProblemCard } from '@/components/admin/care/ProblemCard';
@@ -67,7 +68,7 @@ export default function AnyBookingScreen({ navigation, route }: ScreenProps<'Adm
             ))}
             <Card>
               <AmountRow label={t.price} value={format.won(one.price)} />
-              <AmountRow label={t.refunded} value={format.won(one.refunded)} />
+              <RefundRows refunds={one.refunds} />
               <AmountRow label={t.earning} value={format.won(one.earning)} />
             </Card>
             <MenuCard>

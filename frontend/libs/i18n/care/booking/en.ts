@@ -178,7 +178,6 @@ export const en = {
     due: 'Charged on acceptance',
     paid: 'Paid',
     notCharged: 'Charged',
-    refund: { pending: 'Refund on its way', paid: 'Refunded' },
     refundedToParent: 'Refunded to the parent',
     fee: 'Dodam’s fee (10%)',
     earning: 'You earn',

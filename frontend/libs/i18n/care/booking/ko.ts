@@ -166,7 +166,6 @@ export const ko: typeof en = {
     due: '수락 시 결제',
     paid: '결제 금액',
     notCharged: '결제된 금액',
-    refund: { pending: '환불 진행 중', paid: '환불 완료' },
     refundedToParent: '부모님께 환불',
     fee: '도담 수수료 (10%)',
     earning: '내 수입',
