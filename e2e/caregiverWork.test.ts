@@ -57,7 +57,9 @@ test('the Monday payout lists what it covers, for the caregiver and the operator
   await demo.moveClock(koreanInstant(nextPayoutDate(await demo.now()), '09:00'));
 
   const page = await demo.open(miso, { path: '/inbox' });
-  await tap(page, /payout/i);
+  await tap(page, /payout.*₩40,500/i);
+  await see(page, 'What it covers');
+  await demo.visit(page, '/earnings');
   await see(page, 'Paid so far ₩40,500 · account ending 1234');
   expect(await pending(page)).toBe('₩0');
   await tap(page, /Week to/);

@@ -6,6 +6,7 @@ import type {
 } from '@dodam/domain/rules/care/bookingMoves';
 import type { ReminderKind } from '@dodam/domain/rules/care/deadlines';
 import type { Localized } from '@dodam/domain/rules/language';
+import { formatWon } from '@dodam/domain/rules/won';
 import type { BookingRow } from '../../models/care/bookings';
 import type { Notice } from '../account/inbox';
 
@@ -192,11 +193,6 @@ const caregiverTexts = {
     body: says('If this was not you, contact us at once.', '직접 변경하지 않았다면 바로 알려 주세요.'),
     link: '/earnings',
   },
-  paid: {
-    title: says('Your payout was sent', '정산금을 보냈어요'),
-    body: says('See what it covers in Earnings.', '수입에서 정산 내역을 확인해 보세요.'),
-    link: '/earnings',
-  },
   payoutFailed: {
     title: says('Your payout did not go through', '정산금을 보내지 못했어요'),
     body: says(
@@ -211,4 +207,15 @@ export const caregiverNotice = (userId: string, about: keyof typeof caregiverTex
   userId,
   kind: 'account',
   ...caregiverTexts[about],
+});
+
+export const payoutNotice = (payout: { id: string; caregiverId: string; amount: number }): Notice => ({
+  userId: payout.caregiverId,
+  kind: 'account',
+  title: says('Your payout was sent', '정산금을 보냈어요'),
+  body: says(
+    `${formatWon(payout.amount, 'en')} is on its way to your account.`,
+    `${formatWon(payout.amount, 'ko')}을 정산 계좌로 보냈어요.`,
+  ),
+  link: `/earnings/payouts/${payout.id}`,
 });

@@ -22,7 +22,7 @@ import { post } from '../money/ledger';
 import { askProcessor, nextRetry } from '../money/processor';
 import { sweep } from '../sweep';
 import { owedTo } from './bookingMoney';
-import { caregiverNotice } from './notices';
+import { caregiverNotice, payoutNotice } from './notices';
 
 const BATCH = 50;
 const movePayout = mover(payouts, payoutMoves);
@@ -71,7 +71,7 @@ async function send(ctx: Context, row: PayoutRow): Promise<void> {
         name: 'pay',
         by: 'system',
         set,
-        notices: [caregiverNotice(caregiverId, 'paid')],
+        notices: [payoutNotice(row)],
       }).writes,
       post(ctx, id, [{ debit: owedTo(caregiverId), credit: 'processor', amount, kind: 'payout' }]),
     );
