@@ -84,7 +84,7 @@ test('the day’s orders are shipped from their list, with the carrier typed onc
   await tap(page, /^Orders to ship:/);
   await see(page, `${product.title} × 3`);
   await tap(page, 'Mark as shipped: ');
-  await see(page, '12 Example-ro 302 (04021)');
+  await see(page, '12 Example-ro, 302');
   await fill(page, 'Carrier', 'Hanjin');
   await fill(page, 'Tracking number', '1111');
   await page.keyboard.press('Enter');

@@ -1,5 +1,5 @@
 import type { DeskSummary } from '@dodam/domain/schemas/admin/desk';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -24,6 +24,8 @@ interface Props {
 export function DeskOverview({ summary: { waiting, today }, tiles, onOpen }: Props) {
   const t = useDeskText().home;
   const { won, number } = useFormat();
+  // Larger text gets wider tiles, so that no word is broken.
+  const tile = { flexGrow: 1, flexShrink: 1, flexBasis: 130 * useWindowDimensions().fontScale };
   return (
     <>
       <Section title={t.waiting}>
@@ -36,7 +38,7 @@ export function DeskOverview({ summary: { waiting, today }, tiles, onOpen }: Pro
                 gap="none"
                 label={`${t.tiles[name]}: ${waiting[name]}`}
                 onPress={() => onOpen(link)}
-                style={styles.tile}
+                style={tile}
               >
                 <Row justify="space-between">
                   <Text variant="display" color={color}>
@@ -62,5 +64,3 @@ export function DeskOverview({ summary: { waiting, today }, tiles, onOpen }: Pro
     </>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 130 } });

@@ -1,5 +1,5 @@
 import { shipmentInput, type Order } from '@dodam/domain/schemas/shop/orders';
-import { clsx } from 'clsx';
+import { AddressLines } from '@/components/account/AddressLines';
 import { FormText } from '@/components/ui/Form';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
@@ -20,19 +20,15 @@ export function ShipSheet({ order, shipping, onClose }: Props) {
     carrier: shipping.lastCarrier,
     trackingNumber: '',
   });
-  const { recipient, line1, line2, postcode, phone } = order.addressSnapshot;
   const ship = submit(async (body) => {
     await shipping.ship({ params: { id: order.id }, body });
     onClose();
-    toast(t.shipped(recipient));
+    toast(t.shipped(order.addressSnapshot.recipient));
   });
   return (
     <FormSheet title={t.ship} saveLabel={t.ship} control={control} onSave={ship} onClose={onClose}>
-      <Text selectable>
-        {[`${recipient} · ${phone}`, clsx(line1, line2, `(${postcode})`), order.note]
-          .filter(Boolean)
-          .join('\n')}
-      </Text>
+      <AddressLines address={order.addressSnapshot} />
+      {order.note ? <Text>{order.note}</Text> : null}
       <FormText control={control} name="carrier" label={t.carrier} />
       <FormText
         control={control}
