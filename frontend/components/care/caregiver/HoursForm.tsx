@@ -34,7 +34,7 @@ export function HoursForm({ initialDays, onAdd }: { initialDays: number[]; onAdd
   return (
     <Stack>
       <Field label={t.days} error={tried && days.length === 0 ? t.daysMissing : undefined}>
-        <Row role="group" aria-label={t.days} gap="xs">
+        <Row role="group" aria-label={t.days} gap="xs" wrap>
           {WEEKDAYS.map((day) => (
             <Touchable
               key={day}
@@ -43,7 +43,13 @@ export function HoursForm({ initialDays, onAdd }: { initialDays: number[]; onAdd
               onPress={() => setDays(toggled(days, day))}
               style={[styles.day, days.includes(day) && styles.chosen]}
             >
-              <Text variant="small" weight="semibold" color={days.includes(day) ? 'ink' : 'muted'}>
+              <Text
+                variant="small"
+                weight="semibold"
+                color={days.includes(day) ? 'ink' : 'muted'}
+                align="center"
+                style={styles.name}
+              >
                 {format.weekdayName(day)}
               </Text>
             </Touchable>
@@ -66,6 +72,8 @@ export function HoursForm({ initialDays, onAdd }: { initialDays: number[]; onAdd
 }
 
 const styles = StyleSheet.create({
-  day: { ...fieldBox, flex: 1, justifyContent: 'center', paddingHorizontal: 0 },
+  day: { ...fieldBox, flexGrow: 1, justifyContent: 'center', paddingHorizontal: 0 },
+  // Equal at the usual size; larger names move to a second row.
+  name: { minWidth: 32 },
   chosen: { borderColor: colors.pink, backgroundColor: colors.pink },
 });
