@@ -50,13 +50,15 @@ export function workingSpans(calendar: Omit<Calendar, 'busy'>, range: Span): Dat
   return clipSpans(joinSpans(spans), range);
 }
 
-/** The stretches of a range in which a request made now could lie. */
-export function freeTimes(calendar: Calendar, range: Span, now: Instant): DateSpan[] {
+/** What is left of these times for a request made now. Free times that were fetched earlier shrink by this. */
+export function stillBookable(spans: readonly Span[], now: Instant): DateSpan[] {
   const open = spanOf(nextStep(earliestStart(now)), bookingHorizon(now));
-  return clipSpans(cutSpans(workingSpans(calendar, range), calendar.busy), open).filter(
-    (span) => spanMinutes(span) >= MIN_BOOKING_MINUTES,
-  );
+  return clipSpans(spans, open).filter((span) => spanMinutes(span) >= MIN_BOOKING_MINUTES);
 }
+
+/** The stretches of a range in which a request made now could lie. */
+export const freeTimes = (calendar: Calendar, range: Span, now: Instant): DateSpan[] =>
+  stillBookable(cutSpans(workingSpans(calendar, range), calendar.busy), now);
 
 /** One day's share of the free times, for a calendar. */
 export const freeOn = (free: readonly Span[], date: string): DateSpan[] => clipSpans(free, daysSpan(date));

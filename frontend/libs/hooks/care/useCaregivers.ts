@@ -7,13 +7,15 @@ import {
   searchCaregivers,
   unsaveCaregiver,
 } from '@dodam/domain/endpoints/care/caregivers';
-import { datesOf, daysSpan } from '@dodam/domain/rules/care/availability';
+import { datesOf, daysSpan, stillBookable } from '@dodam/domain/rules/care/availability';
+import { MINUTE } from '@dodam/domain/rules/time';
 import type { CaregiverCard } from '@dodam/domain/schemas/care/caregivers';
 import { useQueries } from '@tanstack/react-query';
 import { call } from '@/libs/api/client';
 import { keyOf } from '@/libs/api/queryClient';
 import { today } from '@/libs/stores/clock';
 import { useApiMutation, useApiQuery, usePagedQuery } from '../useApi';
+import { useNow } from '../useClock';
 
 /** How far ahead free times are offered. The calendar takes later days too, and the server judges those. */
 const FREE_DAYS = 62;
@@ -39,6 +41,7 @@ export function useToggleSaved() {
 
 /** The times at which each of these caregivers could take these children. */
 export function useFreeTimes(userIds: string[], childIds: string[] = []) {
+  const now = useNow(MINUTE);
   const results = useQueries({
     queries: userIds.map((userId) => {
       const input = {
@@ -51,7 +54,10 @@ export function useFreeTimes(userIds: string[], childIds: string[] = []) {
   return {
     /** The first read that has no answer yet, to show its skeleton or its error. */
     missing: results.find(({ data }) => !data),
-    free: results.flatMap(({ data }) => data?.free ?? []),
+    free: stillBookable(
+      results.flatMap(({ data }) => data?.free ?? []),
+      now,
+    ),
   };
 }
 
