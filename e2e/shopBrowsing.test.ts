@@ -50,7 +50,7 @@ test('in Korean: a search inside a compound, an allergy warning that does not bl
   const page = await demo.open(await sampleParent(), { language: 'ko' });
   await tap(page, '검색');
   await fill(page, '상품 검색', '쿠키');
-  await tap(page, /아기 달걀 쿠키/);
+  await tap(page, /아기 달걀 쿠키.*알레르기 주의/);
   await see(page, '하루 알레르기 주의. 달걀(알류) 성분이 들어 있어요.');
   await tap(page, '장바구니 담기');
   await tap(page, /^장바구니 \(1\)/);

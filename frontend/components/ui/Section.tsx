@@ -16,7 +16,7 @@ interface Props {
 export function Section({ title, large, action, children }: Props) {
   return (
     <Stack gap="sm">
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text role="heading" variant={large ? 'heading' : 'subheading'}>
           {title}
         </Text>
@@ -32,4 +32,4 @@ export function Section({ title, large, action, children }: Props) {
 }
 
 // The link keeps its full target without making the heading taller.
-const styles = StyleSheet.create({ action: { marginVertical: -10, maxWidth: '55%' } });
+const styles = StyleSheet.create({ action: { marginVertical: -10, maxWidth: '100%' } });

@@ -47,5 +47,6 @@ export function TabBar({ tabs, current }: { tabs: Tab[]; current: number }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: colors.blush, backgroundColor: colors.card },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  // Equal in width, until large text makes one label need more.
+  tab: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: 2, paddingVertical: space.sm },
 });

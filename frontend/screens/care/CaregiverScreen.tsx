@@ -69,14 +69,16 @@ export default function CaregiverScreen({ route, navigation }: ScreenProps<'Care
         shown && (
           <>
             {!shown.bookable && <Banner tone="warning">{t.notBookable}</Banner>}
-            <Row gap="md">
+            <Row gap="md" wrap>
               <Stack accessible gap="none">
                 <Text variant="heading">{f.won(shown.hourlyRate)}</Text>
                 <Text variant="small" color="muted">
                   {t.perHour}
                 </Text>
               </Stack>
-              <Button grow label={t.request} onPress={request} disabled={!shown.bookable} needsNetwork />
+              <Stack style={{ flexGrow: 1 }}>
+                <Button label={t.request} onPress={request} disabled={!shown.bookable} needsNetwork />
+              </Stack>
             </Row>
           </>
         )

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useCartButton } from '@/libs/hooks/shop/useCart';
 import { useCategories, useProducts } from '@/libs/hooks/shop/useCatalog';
+import { useFamilyWarnings } from '@/libs/hooks/shop/useFamilyWarnings';
 import { useOpenProduct } from '@/libs/hooks/shop/useOpenProduct';
 import { useRecentSearches } from '@/libs/hooks/shop/useRecentSearches';
 import { countFilters, useSearchFilters } from '@/libs/hooks/shop/useSearchFilters';
@@ -62,6 +63,7 @@ export default function ProductSearchScreen({ route }: ScreenProps<'ProductSearc
         <FilterBar search={search} categories={useCategories().data?.items} />
       </SearchBox>
       <ProductGrid
+        warningsFor={useFamilyWarnings()}
         // Other results start at their top.
         key={JSON.stringify([search.query, words])}
         query={products}

@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useBrowseAction } from '@/libs/hooks/shop/useBrowseAction';
 import { useCartButton } from '@/libs/hooks/shop/useCart';
 import { useSavedProducts } from '@/libs/hooks/shop/useCatalog';
+import { useFamilyWarnings } from '@/libs/hooks/shop/useFamilyWarnings';
 import { useOpenProduct } from '@/libs/hooks/shop/useOpenProduct';
 import { useShopText } from '@/libs/i18n/shop/browsing';
 
@@ -19,6 +20,7 @@ export default function SavedScreen() {
       offlineNote={offlineNote}
     >
       <ProductGrid
+        warningsFor={useFamilyWarnings()}
         query={products}
         empty={
           <EmptyState icon="heart-outline" title={t.none} note={t.noneHint} action={useBrowseAction()} />

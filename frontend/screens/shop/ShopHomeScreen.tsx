@@ -10,6 +10,7 @@ import { useInboxBell } from '@/libs/hooks/account/useInbox';
 import { useCartButton } from '@/libs/hooks/shop/useCart';
 import { useCategories, useProducts, useShelves } from '@/libs/hooks/shop/useCatalog';
 import { useDealReminders, useDeals } from '@/libs/hooks/shop/useDeals';
+import { useFamilyWarnings } from '@/libs/hooks/shop/useFamilyWarnings';
 import { useOpenProduct } from '@/libs/hooks/shop/useOpenProduct';
 import { useUnseenPayment } from '@/libs/hooks/shop/usePayment';
 import { useCommonText } from '@/libs/i18n/common';
@@ -63,6 +64,7 @@ export default function ShopHomeScreen({ navigation }: Pick<ScreenProps<'Tabs'>,
       offlineNote={t.offlineNote}
     >
       <ProductGrid
+        warningsFor={useFamilyWarnings()}
         query={products}
         header={header}
         empty={<EmptyState icon="basket-outline" title={t.noProducts} note={t.noProductsHint} />}

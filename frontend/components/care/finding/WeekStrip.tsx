@@ -20,7 +20,7 @@ export function WeekStrip({ selected, onSelect, isOpen }: Props) {
   const f = useFormat();
   const first = addDays(today(), Math.max(0, Math.floor(daysBetween(today(), selected) / WEEK)) * WEEK);
   return (
-    <Row role="radiogroup" aria-label={f.month(selected)} gap="none" style={styles.week}>
+    <Row role="radiogroup" aria-label={f.month(selected)} gap="none" wrap style={styles.week}>
       {Array.from({ length: WEEK }, (_, index) => addDays(first, index)).map((date) => {
         const on = date === selected;
         const closed = !on && isOpen?.(date) === false;
@@ -50,6 +50,13 @@ export function WeekStrip({ selected, onSelect, isOpen }: Props) {
 
 const styles = StyleSheet.create({
   week: { marginHorizontal: -space.xs },
-  day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radius.field },
+  // A seventh each. In large text the last days move to a second line.
+  day: {
+    minWidth: '14.28%',
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: radius.field,
+  },
   selected: { backgroundColor: colors.pink },
 });

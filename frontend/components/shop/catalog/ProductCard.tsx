@@ -17,11 +17,13 @@ import { RatingLine } from './RatingLine';
 interface Props {
   product: Product;
   onOpen: (product: Product) => void;
+  /** It holds something that a child of the family is allergic to. */
+  allergy?: boolean;
 }
 
 export const useCardWidth = (): number => (useContentWidth() - space.md) / 2;
 
-export const ProductCard = memo(function ProductCard({ product, onOpen }: Props) {
+export const ProductCard = memo(function ProductCard({ product, onOpen, allergy }: Props) {
   const t = useShopText();
   const goods = useGoodsText();
   const price = priceUnit(product.price, 0, useLiveDeal(product));
@@ -31,6 +33,11 @@ export const ProductCard = memo(function ProductCard({ product, onOpen }: Props)
       <Text lines={2}>{goods.title(product)}</Text>
       <Price {...price} />
       <RatingLine product={product} note={shippingFor(price.unitPrice) === 0 ? t.freeShipping : undefined} />
+      {allergy && (
+        <Badge tone="error" icon="medkit">
+          {t.warnings.mark}
+        </Badge>
+      )}
       {product.stock === 0 && (
         <View style={styles.mark}>
           <Badge tone="neutral" onTint>

@@ -1,3 +1,4 @@
+import type { FamilyWarning } from '@dodam/domain/rules/shop/family';
 import type { Product } from '@dodam/domain/schemas/shop/products';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Row, Stack } from '@/components/ui/Layout';
@@ -7,6 +8,7 @@ import type { ComponentProps } from 'react';
 
 type Props = Pick<ComponentProps<typeof EndlessList<Product>>, 'query' | 'header' | 'empty' | 'onRefresh'> & {
   onOpen: (product: Product) => void;
+  warningsFor: (product: Product) => FamilyWarning[];
 };
 
 const skeleton = (
@@ -29,12 +31,18 @@ const inPairs = (products: Product[]): Product[][] =>
   products.flatMap((_, index) => (index % 2 === 0 ? [products.slice(index, index + 2)] : []));
 
 /** Each pair is one row of the list, because FlashList's own columns can cut off the taller card. */
-export function ProductGrid({ query, onOpen, ...list }: Props) {
+export function ProductGrid({ query, onOpen, warningsFor, ...list }: Props) {
   const renderPair = ([left, right]: Product[]) => (
     <Row gap="md" align="flex-start">
       {[left, right].map((product, place) => (
         <Stack key={place} grow>
-          {product && <ProductCard product={product} onOpen={onOpen} />}
+          {product && (
+            <ProductCard
+              product={product}
+              onOpen={onOpen}
+              allergy={warningsFor(product).some(({ kind }) => kind === 'allergy')}
+            />
+          )}
         </Stack>
       ))}
     </Row>

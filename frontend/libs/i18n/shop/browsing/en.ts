@@ -106,6 +106,7 @@ export const en = {
     asked: "We will tell you when it's back",
   },
   warnings: {
+    mark: 'Allergy warning',
     allergy: (name: string) => `${name} has an allergy.`,
     contains: (allergens: string) => `This contains: ${allergens}.`,
     tooYoung: (name: string, age: string) => `${name} is ${age} old.`,

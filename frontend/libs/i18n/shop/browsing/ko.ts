@@ -104,6 +104,7 @@ export const ko: typeof en = {
     asked: '다시 들어오면 알려 드릴게요',
   },
   warnings: {
+    mark: '알레르기 주의',
     allergy: (name) => `${name} 알레르기 주의.`,
     contains: (allergens) => `${allergens} 성분이 들어 있어요.`,
     tooYoung: (name, age) => `${name}(${age})에게는 아직 일러요.`,
