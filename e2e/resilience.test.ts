@@ -1,5 +1,7 @@
+import { HOUR } from '@dodam/domain/rules/time';
 import { expect, test } from 'vitest';
 import { control, fill, gone, see, tap, text, useDemo } from './support/app';
+import { approvedCaregiver, requestFor } from './support/caregivers';
 
 const demo = useDemo();
 
@@ -56,4 +58,27 @@ test('a picture that failed offline is fetched on reconnecting', async () => {
   await expect
     .poll(() => pictures.evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(0);
+});
+
+test('a saved booking does not say that nobody came, while the news of the start is on its way', async () => {
+  const caregiver = await approvedCaregiver(demo, 'Narae');
+  const { parent, booking } = await requestFor(demo, caregiver);
+  const path = `/bookings/${booking.id}`;
+  await caregiver.post(`${path}/accept`, {});
+  const page = await demo.open(parent, { path });
+  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain(`/bookings/{id}`);
+  await page.goto('about:blank');
+  await demo.moveClock(booking.startAt);
+  await caregiver.post(`${path}/start`, {});
+  await demo.advanceClock(HOUR);
+
+  const slow = Promise.withResolvers<void>();
+  await page.route(demo.origin + path, (route) => slow.promise.then(() => route.continue()));
+  await demo.visit(page, path);
+  await see(page, 'Narae is booked');
+  await gone(page, 'The session can be started from');
+  await gone(page, 'full refund');
+  expect(await text(page, /never started|Report a no-show/).count()).toBe(0);
+  slow.resolve();
+  await see(page, 'Narae is with Haru');
 });

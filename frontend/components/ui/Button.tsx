@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.target },
   grow: { flex: 1 },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 6 },
   fill: { position: 'absolute', inset: 0, borderRadius: radius.field },
   primary: { backgroundColor: colors.coral, boxShadow: shadows.raised },
   secondary: outlined,

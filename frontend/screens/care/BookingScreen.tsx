@@ -14,16 +14,19 @@ import { isExit, useBookingView } from '@/libs/hooks/care/useBookingView';
 import { useCareLog } from '@/libs/hooks/care/useCareLog';
 import { useKeptSheets } from '@/libs/hooks/care/useKeptSheets';
 import { useBookingText } from '@/libs/i18n/care';
+import { useOnline } from '@/libs/stores/connection';
 
 type Props = Pick<ScreenProps<'Booking'>, 'navigation'> & {
   answer: Booking;
   unread: number;
   savedAt: number;
+  /** False for a saved copy that has not been fetched again. */
+  isCurrent: boolean;
 };
 
-function OneBooking({ answer, unread, savedAt, navigation }: Props) {
+function OneBooking({ answer, unread, savedAt, isCurrent, navigation }: Props) {
   const t = useBookingText();
-  const view = useBookingView(answer);
+  const view = useBookingView(answer, isCurrent);
   const moves = useBookingMoves();
   const log = useCareLog(answer);
   const alsoAsked = useAlsoAsked(answer);
@@ -70,6 +73,7 @@ export default function BookingScreen({ route, navigation }: ScreenProps<'Bookin
   const t = useBookingText();
   const { id } = route.params;
   const { query, unreadMessages } = useBooking(id);
+  const online = useOnline();
   const kept = useKeptSheets().sheets.filter(({ bookingId }) => bookingId === id);
   if (query.data) {
     return (
@@ -77,6 +81,7 @@ export default function BookingScreen({ route, navigation }: ScreenProps<'Bookin
         answer={query.data}
         unread={unreadMessages}
         savedAt={query.dataUpdatedAt}
+        isCurrent={online && query.isFetchedAfterMount && !query.isError}
         navigation={navigation}
       />
     );

@@ -20,12 +20,17 @@ export function ChildShelf({ shelf: { childName, reason, products }, onOpen, onS
   const format = useFormat();
   // A little of the third card shows, which says that the row scrolls.
   const width = useCardWidth() - space.lg;
-  const age = reason.kind === 'age' ? format.months(reason.months) : t.week(reason.week);
+  const [age, why] =
+    reason.kind === 'pregnancy'
+      ? [t.week(reason.week), t.whyWeek(reason.week)]
+      : reason.months === 0
+        ? [t.newborn, t.whyNewborn]
+        : [format.months(reason.months), t.whyAge(format.months(reason.months))];
   const title = t.title(format.childName({ name: childName }), age);
   return (
     <Section large title={title} action={{ label: seeAll, spoken: `${seeAll}: ${title}`, onPress: onSeeAll }}>
       <Text variant="small" color="muted" style={styles.why}>
-        {reason.kind === 'age' ? t.whyAge(age) : t.whyWeek(reason.week)}
+        {why}
       </Text>
       <ScrollView
         horizontal

@@ -1,5 +1,10 @@
-import { bookingActions, sideOf, type BookingAction } from '@dodam/domain/rules/care/bookingMoves';
-import { isBefore, SECOND } from '@dodam/domain/rules/time';
+import {
+  bookingActions,
+  sideOf,
+  startClosesAt,
+  type BookingAction,
+} from '@dodam/domain/rules/care/bookingMoves';
+import { isBefore, millis, SECOND } from '@dodam/domain/rules/time';
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
 import { useFormat, type Format } from '@/libs/i18n/format';
 import { serverNow } from '@/libs/stores/clock';
@@ -28,12 +33,19 @@ function withoutDetails(booking: Booking, hideNames: boolean): Booking {
   return { ...booking, children, sharedUntil: null, address: null, parentPhone: null, caregiverPhone: null };
 }
 
+/** A saved copy cannot know that care has begun since, so it never says that nobody came. */
+const lastSureMoment = (booking: Booking, now: number): number =>
+  booking.status === 'accepted' && !booking.noShowReportedAt && !booking.escalatedAt
+    ? Math.min(now, millis(startClosesAt(booking)) - SECOND)
+    : now;
+
 /** A booking as this person may see it now, with the moves that the domain's table gives them. */
-export function useBookingView(answer: Booking) {
+export function useBookingView(answer: Booking, isCurrent = true) {
   const f = useFormat();
   const side = sideOf(answer, useMe().id);
-  const now = Math.max(useNow(5 * SECOND), serverNow());
-  const expired = !!answer.sharedUntil && !isBefore(now, answer.sharedUntil);
+  const clock = Math.max(useNow(5 * SECOND), serverNow());
+  const now = isCurrent ? clock : lastSureMoment(answer, clock);
+  const expired = !!answer.sharedUntil && !isBefore(clock, answer.sharedUntil);
   const booking = expired ? withoutDetails(answer, side === 'caregiver') : answer;
   const other =
     side === 'parent'

@@ -33,6 +33,8 @@ export const en = {
   shelf: {
     title: (name: string, age: string) => `For ${name}, ${age}`,
     week: (week: number) => `week ${week}`,
+    newborn: 'newborn',
+    whyNewborn: 'Made for newborns, most reviewed first',
     whyAge: (age: string) => `Made for children of ${age}, most reviewed first`,
     whyWeek: (week: number) => `Worth having by week ${week} of pregnancy`,
   },

@@ -33,6 +33,8 @@ export const ko: typeof en = {
   shelf: {
     title: (name, age) => `${age} ${name} 맞춤 추천`,
     week: (week) => `임신 ${week}주`,
+    newborn: '신생아',
+    whyNewborn: '신생아에게 맞는 상품을 후기 많은 순으로 모았어요',
     whyAge: (age) => `${age} 아이에게 맞는 상품을 후기 많은 순으로 모았어요`,
     whyWeek: (week) => `임신 ${week}주에 준비해 두면 좋은 상품이에요`,
   },
