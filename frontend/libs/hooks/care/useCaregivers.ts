@@ -48,7 +48,8 @@ export function useFreeTimes(userIds: string[], childIds: string[] = []) {
         params: { userId },
         query: { days: FREE_DAYS, childIds: childIds.join() || undefined },
       };
-      return { queryKey: keyOf(getFreeTimes, input), queryFn: () => call(getFreeTimes, input) };
+      // An answer from an earlier visit would offer times that have since passed.
+      return { queryKey: keyOf(getFreeTimes, input), queryFn: () => call(getFreeTimes, input), gcTime: 0 };
     }),
   });
   return {
