@@ -72,13 +72,14 @@ test('a saved booking does not say that nobody came, while the news of the start
   await caregiver.post(`${path}/start`, {});
   await demo.advanceClock(HOUR);
 
-  const slow = Promise.withResolvers<void>();
-  await page.route(demo.origin + path, (route) => slow.promise.then(() => route.continue()));
+  let answer;
+  const slow = new Promise((resolve) => (answer = resolve));
+  await page.route(demo.origin + path, (route) => slow.then(() => route.continue()));
   await demo.visit(page, path);
   await see(page, 'Narae is booked');
   await gone(page, 'The session can be started from');
   await gone(page, 'full refund');
   expect(await text(page, /never started|Report a no-show/).count()).toBe(0);
-  slow.resolve();
+  answer();
   await see(page, 'Narae is with Haru');
 });
