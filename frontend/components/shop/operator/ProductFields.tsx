@@ -6,7 +6,6 @@ import { SwitchRow } from '@/components/ui/Choices';
 import { FormCheckbox, FormNumber, FormText } from '@/components/ui/Form';
 import { Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
-import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
 import type { ProductValues } from '@/libs/hooks/shop/useProductForm';
 import { useFormat } from '@/libs/i18n/format';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
