@@ -40,6 +40,22 @@ test('every endpoint lets in exactly those whom it declares', async () => {
   }
 });
 
+test('a path that names no call is judged before its body, and under /admin after its caller', async () => {
+  const [member, operator] = [await app.member(), await app.operator()];
+  const statuses = (path: string) =>
+    Promise.all(
+      [app.guest, member, operator].map(
+        async (caller) =>
+          (await caller.post(path, '{"broken', { 'content-type': 'application/json' })).status,
+      ),
+    );
+  for (const path of ['/admin', '/admin/nothing', '/admin/audit', `/admin/orders/${'1'.repeat(200)}/ship`])
+    expect((await statuses(path)).slice(0, 2), path).toEqual([401, 403]);
+  expect(await statuses('/admin/nothing?a=1')).toEqual([401, 403, 404]);
+  expect(await statuses('/admin/orders/%zz/ship')).toEqual([401, 403, 400]);
+  expect(await statuses('/administer')).toEqual([404, 404, 404]);
+});
+
 test('operators’ calls are those under /admin, and only the shop window is open to guests', () => {
   const named = (access: string) => endpoints().filter((endpoint) => endpoint.access === access);
   expect(named('admin')).toEqual(endpoints().filter(({ path }) => path.startsWith('/admin/')));

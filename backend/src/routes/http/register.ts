@@ -49,6 +49,17 @@ function schemaOf({ path, summary, access, query, body, answer }: Endpoint) {
   };
 }
 
+/** Runs before the body is read, so a stranger learns nothing from how their input is judged. */
+export async function admit(
+  ctx: Context,
+  calls: Gate,
+  request: FastifyRequest,
+  access: Endpoint['access'],
+): Promise<void> {
+  request.actor = await calls.pass(() => authenticate(ctx, bearerOf(request)));
+  if (access === 'admin' && request.actor.role !== 'admin') throw operatorsOnly();
+}
+
 export function registerRoute(
   server: FastifyInstance,
   ctx: Context,
@@ -56,12 +67,6 @@ export function registerRoute(
   gates: { calls: Gate; uploadBytes: Gate },
 ): void {
   const { endpoint } = route;
-
-  // Runs before the body is read, so a stranger learns nothing from how their input is judged.
-  async function admit(request: FastifyRequest): Promise<void> {
-    request.actor = await gates.calls.pass(() => authenticate(ctx, bearerOf(request)));
-    if (endpoint.access === 'admin' && request.actor.role !== 'admin') throw operatorsOnly();
-  }
 
   async function answer(request: FastifyRequest<{ Params: Record<string, string> }>): Promise<Reply> {
     const call = {
@@ -82,7 +87,8 @@ export function registerRoute(
     url: fillPath(endpoint.path, (name) => `:${name}`),
     schema: schemaOf(endpoint),
     config: { endpoint },
-    onRequest: endpoint.access === 'guest' ? [] : [admit],
+    onRequest:
+      endpoint.access === 'guest' ? [] : [(request) => admit(ctx, gates.calls, request, endpoint.access)],
     handler: async (request, response) =>
       send(
         response,

@@ -18,9 +18,16 @@ import { languageOf } from './language';
 import { logAnswers, logOptions, REQUEST_ID_HEADER } from './logging';
 import { serveOpenApi } from './openapi';
 import { problemReply, toRefusal } from './problems';
-import { registerRoute, send } from './register';
+import { admit, registerRoute, send } from './register';
 import { limitRates, shedWhenBehind } from './traffic';
 import { serveWebApp } from './webApp';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** Rejects with `error`, unless the path is under /admin and the caller is no operator. */
+    refuseUnrouted(request: FastifyRequest, error: unknown): Promise<never>;
+  }
+}
 
 const MAX_BODY_BYTES = 256 * 1024;
 const UPLOAD_BYTES_IN_HAND = 6 * MAX_UPLOAD_BYTES;
@@ -42,7 +49,8 @@ export const createServer = (settings: Settings): FastifyInstance =>
     // A call that reaches a stopping server on an open connection is still answered.
     return503OnClosing: false,
     bodyLimit: MAX_BODY_BYTES,
-    frameworkErrors: (error, request, response) => void refuse(error, request, response),
+    frameworkErrors: (error, request, response) =>
+      void request.server.refuseUnrouted(request, error).catch((first) => refuse(first, request, response)),
   });
 
 function addHeaders(server: FastifyInstance, { clock, settings }: Context): void {
@@ -76,7 +84,6 @@ export async function mountRoutes(server: FastifyInstance, ctx: Context, routes:
   // Answers arrive already encoded by their schemas.
   server.setSerializerCompiler(() => JSON.stringify);
   server.setErrorHandler(refuse);
-  server.setNotFoundHandler((request, response) => refuse(notFound(), request, response));
   server.decorateRequest('actor');
 
   acceptJson(server);
@@ -105,5 +112,13 @@ export async function mountRoutes(server: FastifyInstance, ctx: Context, routes:
     uploadBytes: createGate(settings.maxInFlight ? UPLOAD_BYTES_IN_HAND : Infinity),
   };
   server.addHook('onClose', gates.calls.idle);
+  server.decorate('refuseUnrouted', async (request, error) => {
+    if (/^\/admin(\/|\?|$)/.test(request.url)) await admit(ctx, gates.calls, request, 'admin');
+    throw error;
+  });
+  // A not-found handler would run only after the body had been judged.
+  server.addHook('onRequest', (request, _response, done) =>
+    request.is404 ? void server.refuseUnrouted(request, notFound()).catch(done) : done(),
+  );
   for (const route of routes) registerRoute(server, ctx, route, gates);
 }
