@@ -59,7 +59,7 @@ test("someone with no card adds one on the processor's page, and pays with it", 
 
 test('the post editor runs under the content security policy', async () => {
   const page = await open('/community/write');
-  // It has this role and name only once the frame's script and the app's command to it have run.
+  // It has this role and name only once the frame's scripts have run.
   const body = page.frameLocator('iframe').getByRole('textbox', { name: 'Text' });
   await body.fill('안녕하세요');
   expect(await body.innerText()).toContain('안녕하세요');

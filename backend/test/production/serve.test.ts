@@ -93,9 +93,7 @@ describe('two processes on one PostgreSQL', () => {
     });
     expect(headers).not.toHaveProperty('access-control-allow-origin');
     const page = await clientOf(one).get('/app/orders');
-    const [, nonce] = /script-src 'self' 'unsafe-eval' 'nonce-([^']+)';/.exec(
-      page.headers['content-security-policy'],
-    )!;
+    const [, nonce] = /script-src 'self' 'nonce-([^']+)';/.exec(page.headers['content-security-policy'])!;
     expect(page.bytes.toString()).toContain(`nonce="${nonce}"`);
   });
 

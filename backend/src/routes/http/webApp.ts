@@ -5,13 +5,13 @@ import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 /**
- * The post editor's sandboxed frame inherits this policy: its inline script has the page's nonce, and evaluates commands.
+ * The post editor's sandboxed frame inherits this policy, so its inline scripts carry the page's nonce.
  * A card page passes through its issuer's own sites, so any https page may be framed.
  */
 const pagePolicy = (nonce: string, processorOrigin = '') =>
   [
     "default-src 'self'",
-    `script-src 'self' 'unsafe-eval' 'nonce-${nonce}'`,
+    `script-src 'self' 'nonce-${nonce}'`,
     "style-src 'self' 'unsafe-inline'",
     ...['img-src', 'font-src', 'connect-src'].map((kind) => `${kind} 'self' data: blob:`),
     `frame-src 'self' blob: https: ${processorOrigin}`,
