@@ -25,6 +25,23 @@ const ownProperties = z.object({
 
 const publisherProperties = z.object({ adm_cd2: code, adm_nm: name, sggnm: name, sidonm: name });
 
+const line = z.array(z.array(z.number()).min(2));
+const polygon = z.array(line.min(4)).min(1);
+const area = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: polygon }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygon).min(1) }),
+]);
+
+/** The converters would read a missing coordinate as 0, and move the neighborhood without a word. */
+const boundaryFile = z.discriminatedUnion(
+  'type',
+  [
+    z.object({ type: z.literal('Topology'), arcs: z.array(line) }),
+    z.object({ type: z.literal('FeatureCollection'), features: z.array(z.object({ geometry: area })) }),
+  ],
+  'it is neither TopoJSON nor GeoJSON',
+);
+
 export interface Boundary extends z.output<typeof ownProperties> {
   lat: number;
   lng: number;
@@ -91,8 +108,8 @@ export function readBoundaries(bytes: Uint8Array): Boundary[] {
   try {
     const file = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)) as
       Topology | FeatureCollection;
-    if (file.type !== 'Topology' && file.type !== 'FeatureCollection')
-      throw new Error('it is neither TopoJSON nor GeoJSON');
+    const [fault] = boundaryFile.safeParse(file).error?.issues ?? [];
+    if (fault) throw new Error(`${fault.message}, at /${fault.path.join('/')}`);
     const units = readTopology(file.type === 'Topology' ? file : (topology({ file }) as Topology));
     if (units.length === 0) throw new Error('it has no features');
     if (new Set(units.map(({ id }) => id)).size < units.length) throw new Error('a code appears twice');

@@ -75,6 +75,14 @@ describe('the starter list', () => {
   });
 });
 
+test.each([null, '126.9'])('a coordinate that is %j is refused by its place', (coordinate) => {
+  const unit = square('1144099100', '새망원1동', 126.899, 37.552);
+  unit.geometry.coordinates[0][2][0] = coordinate as never;
+  expect(() => readBoundaries(geoJson(unit))).toThrow('at /features/0/geometry/coordinates/0/2/0');
+  const topoJson = { type: 'Topology', arcs: [[[coordinate, 37.552]]], objects: {} };
+  expect(() => readBoundaries(Buffer.from(JSON.stringify(topoJson)))).toThrow('at /arcs/0/0/0');
+});
+
 test('a byte-order mark changes nothing, and a wrong file is refused with its cause', () => {
   const file = geoJson(square('1144099100', '새동', 126.9, 37.5));
   expect(readBoundaries(Buffer.concat([Buffer.from('\ufeff'), file]))).toMatchObject([{ name: '새동' }]);

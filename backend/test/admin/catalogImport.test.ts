@@ -67,6 +67,10 @@ describe('a file as people save it gives the clean file’s products', () => {
     ],
     ['a Mac’s split syllables', () => `${KOREAN}\n${lines()}`.normalize('NFD')],
     ['category names', () => CLEAN.replaceAll('feeding', 'Feeding').replace('clothes', '의류')],
+    [
+      'category names as typed',
+      () => CLEAN.replaceAll('feeding', 'ｆｅｅｄｉｎｇ').replace('clothes', 'clothes.'),
+    ],
     ['xlsx', () => xlsx([['1월 입고'], [], KOREAN, ...ROWS])],
     ['merged cells', () => xlsx([KOREAN, ROWS[0], [null, null, null, null, 25, '300 ml', 2000], ROWS[2]])],
   ])('%s', async (_form, file) => {

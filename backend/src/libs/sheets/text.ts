@@ -1,4 +1,4 @@
-import { rowProblems, rowsRefused } from '@dodam/domain/refusals/catalogImport';
+import { notASheet, rowProblems, rowsRefused } from '@dodam/domain/refusals/catalogImport';
 import { findHeader, HEADER_WITHIN } from '@dodam/domain/rules/admin/sheetColumns';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
@@ -7,15 +7,12 @@ import Papa from 'papaparse';
 const DELIMITERS = [',', '\t', ';', '|'];
 
 // Korean Excel saves CSV as CP949, and "Unicode text" as UTF-16.
-const ENCODINGS = { includeEncodings: ['utf-8', 'utf-8-sig', 'utf-16', 'cp949'], noMatchEncoding: 'cp949' };
+const ENCODINGS = { includeEncodings: ['utf-8', 'utf-16', 'cp949'], noMatchEncoding: 'cp949' };
 
 export function readTextSheet(bytes: Buffer): string[][] {
-  const { encoding } = chardet.detect(bytes, {
-    ...ENCODINGS,
-    maxBytes: bytes.length + 1,
-    emptyInputEncoding: 'utf-8',
-  });
-  const text = iconv.decode(bytes, (encoding ?? 'utf-8').replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+  const { encoding } = chardet.detect(bytes, { ...ENCODINGS, maxBytes: bytes.length + 1 });
+  if (!encoding) throw notASheet();
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   const parse = (delimiter: string, preview = 0) =>
     Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
 

@@ -60,7 +60,7 @@ const usualByName = new Map(
 );
 
 const readCategory = (cell: Cell): Reading =>
-  readText(usualByName.get(textOf(cell).trim().normalize().toLowerCase()) ?? cell);
+  readText(usualByName.get(textOf(cell).trim().normalize('NFKC').toLowerCase().replace(/\.$/, '')) ?? cell);
 
 function readYesOrNo(cell: Cell): Reading {
   const typed = textOf(cell).trim().normalize('NFKC');
