@@ -31,6 +31,16 @@ test('the sample shop is illustrated, reviewed and passes the audit', async () =
   await app.expectCleanBooks();
 });
 
+test('the sample orders are of a household’s size, and seldom alike', async () => {
+  const { items: orders } = await (await app.operator()).ok.get('/admin/orders?limit=100');
+  const totals = orders.map(({ total }) => total).sort((a, b) => a - b);
+  expect(Math.max(...orders.map(({ lines }) => lines.length))).toBeLessThanOrEqual(4);
+  expect(totals[totals.length >> 1]).toBeLessThan(60_000);
+  expect(new Set(totals).size).toBeGreaterThan(0.7 * orders.length);
+  const toShip = orders.filter(({ status }) => status === 'paid').map(({ total }) => total);
+  expect([toShip.length, new Set(toShip).size]).toEqual([8, 8]);
+});
+
 test('seeding again adds nothing', async () => {
   const before = await items('/products');
   await seed();

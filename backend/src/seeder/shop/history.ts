@@ -68,26 +68,50 @@ async function buy(
   if (deliveredAt < ctx.clock.now()) await receiveMine(at(ctx, deliveredAt), family, id);
 }
 
+const BASKET_SIZES = [2, 1, 3, 2, 4, 1, 3];
+const [OLDEST_DAYS, NEWEST_DAYS] = [56, 6];
+
+/** A family's goods as a few orders of one to four things, which differ from family to family. */
+function basketsOf(goods: Goods[], place: number): Goods[][] {
+  const baskets: Goods[][] = [];
+  for (const left = [...goods]; left.length > 0;) {
+    const size = BASKET_SIZES[(place + baskets.length) % BASKET_SIZES.length] ?? 1;
+    baskets.push(left.splice((5 * place) % left.length, size));
+  }
+  return baskets;
+}
+
 const hasOrders = async (ctx: Context, family: SampleFamily) =>
   (await myOrders(ctx, family, { limit: 1 })).items.length > 0;
 
 /** Ratings, "bought by" counts and deal meters all come from these orders, made by the real services. */
 export async function seedHistory(ctx: Context, { neighbors, parent }: SamplePeople): Promise<void> {
   const goods = await goodsOnShelves(ctx);
+  const onDeal = goods.filter(({ deal }) => deal?.pauseHours === 0);
   const now = ctx.clock.now();
   for (const [place, family] of neighbors.entries()) {
     if (await hasOrders(ctx, family)) continue;
     const rank = (item: Goods) => (place + goods.indexOf(item)) % neighbors.length;
     const bought = goods.filter((item) => rank(item) < item.buyers);
-    const moment = plus(now, -(8 + 5 * place) * DAY - 97 * place * MINUTE);
-    await buy(ctx, family, bought, moment);
-    for (const item of bought) {
-      const remark = REMARKS[(rank(item) + 4 * goods.indexOf(item)) % REMARKS.length];
-      const [rating, text] = rank(item) === 0 && item.review ? [5, item.review] : (remark ?? [5, '']);
-      await writeReview(at(ctx, plus(moment, 4 * DAY)), family, item.productId, { rating, text, photos: [] });
+    const baskets = basketsOf(bought, place);
+    for (const [turn, basket] of baskets.entries()) {
+      const daysAgo = OLDEST_DAYS - ((OLDEST_DAYS - NEWEST_DAYS) * turn) / baskets.length;
+      const moment = plus(now, -Math.round(daysAgo) * DAY - (97 * place + 53 * turn) * MINUTE);
+      await buy(ctx, family, basket, moment);
+      for (const item of basket) {
+        const remark = REMARKS[(rank(item) + 4 * goods.indexOf(item)) % REMARKS.length];
+        const [rating, text] = rank(item) === 0 && item.review ? [5, item.review] : (remark ?? [5, '']);
+        await writeReview(at(ctx, plus(moment, 4 * DAY)), family, item.productId, {
+          rating,
+          text,
+          photos: [],
+        });
+      }
     }
-    const onDeal = bought.filter(({ deal }) => deal?.pauseHours === 0);
-    await buy(ctx, family, onDeal, now, ({ deal }) => deal?.perUserLimit ?? 1);
+    // Today's order, which the operator has yet to ship.
+    const first = place % onDeal.length;
+    const basket = [...onDeal, ...onDeal].slice(first, first + (place % 3 === 1 ? 2 : 1));
+    await buy(ctx, family, basket, now, ({ deal }) => Math.min(1 + (place % 2), deal?.perUserLimit ?? 1));
   }
 
   if (await hasOrders(ctx, parent)) return;
