@@ -27,13 +27,26 @@ export const deletionBlockers = (db: Db, id: string) =>
       or (select sum(net) from earnings where caregiver_id = ${id} and payout_id is null) > 0
     limit 50`);
 
+const idsOf = async (db: Db, statement: SQL) =>
+  (await db.rows<{ id: string }>(statement)).map(({ id }) => id);
+
 /** Their own files, and the photos that a caregiver took of their children. Product pictures are the shop's. */
-export async function personalUploadIds(db: Db, id: string): Promise<string[]> {
-  const rows = await db.rows<{ id: string }>(sql`
-    select id::text from uploads where owner_id = ${id} and purpose <> 'product'
-    union select photo_url from care_log where booking_id in ${bookingsOf(id)} and photo_url is not null`);
-  return rows.map((row) => row.id);
-}
+export const personalUploadIds = (db: Db, id: string) =>
+  idsOf(
+    db,
+    sql`select id::text from uploads where owner_id = ${id} and purpose <> 'product'
+    union select photo_url from care_log where booking_id in ${bookingsOf(id)} and photo_url is not null`,
+  );
+
+/** The members whose own calls were answered with something of this person's. */
+export const acquaintanceIds = (db: Db, id: string) =>
+  idsOf(
+    db,
+    sql`select unnest(array[parent_id, caregiver_id]) as id from bookings where id in ${bookingsOf(id)}
+      union select user_id from post_likes where post_id in (select id from posts where author_id = ${id})`,
+  );
+
+export const bookingIds = (db: Db, id: string) => idsOf(db, bookingsOf(id));
 
 async function runAll(db: Db, statements: SQL[]): Promise<void> {
   for (const statement of statements) await db.rows(statement);

@@ -1,7 +1,8 @@
-import { keyReused } from '@dodam/domain/refusals/common';
+import { invalidState, keyReused } from '@dodam/domain/refusals/common';
 import { DAY, plus } from '@dodam/domain/rules/time';
 import type { Context } from '../../core/context';
 import { deleteExpiredKeys, findKey, insertKey } from '../../repository/account/idempotency';
+import { WITHDRAWN } from './storedAnswers';
 
 export interface KeyedCall {
   userId: string;
@@ -23,7 +24,9 @@ export async function recallAnswer(ctx: Context, call: KeyedCall): Promise<Store
     return undefined;
   }
   if (stored.fingerprint !== call.fingerprint) throw keyReused();
-  return ctx.cipher.open(stored.sealedAnswer);
+  const answer = ctx.cipher.open(stored.sealedAnswer);
+  if (answer.status === WITHDRAWN.status) throw invalidState();
+  return answer;
 }
 
 /** Loses a race if the same call has just been answered, and the next run then recalls that answer. */

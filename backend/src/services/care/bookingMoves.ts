@@ -14,6 +14,7 @@ import { bookings, type BookingRow } from '../../models/care/bookings';
 import { claimChildren, findBooking } from '../../repository/care/bookings';
 import { tallySession } from '../../repository/care/caregivers';
 import { mover } from '../account/moves';
+import { withdrawAnswers } from '../account/storedAnswers';
 import { moneyBetween } from './bookingMoney';
 import { bookingNotices } from './notices';
 
@@ -56,6 +57,11 @@ export async function moveBooking(ctx: Context, row: BookingRow, change: Booking
     closing && status === 'completed' && tallySession(ctx.db, row.caregiverId),
     moved.writes,
     closing && row.claimed && claimChildren(ctx.db, row.id, false),
+    // The answer to accepting holds the family's address, which a cancellation stops sharing.
+    closing &&
+      status === 'cancelled' &&
+      row.acceptedAt &&
+      (await withdrawAnswers(ctx, [row.caregiverId], [row.id])),
     await moneyBetween(ctx, row, next, next.endReason ?? name),
   );
   return moved.row;

@@ -16,6 +16,7 @@ import { findProfile, pageProfiles, type Profile } from '../../repository/care/c
 import { profileAnswer } from '../../serializer/care/caregivers';
 import { notify } from '../account/inbox';
 import { logOperator } from '../account/operatorLog';
+import { withdrawAnswers } from '../account/storedAnswers';
 import { eraseUploads } from '../account/uploads';
 import { moveCaregiver, readRecord } from './applications';
 import { moveBooking } from './bookingMoves';
@@ -104,7 +105,9 @@ export const suspend = (ctx: Context, id: string, reason: string) =>
     const answer = await decide(ctx, found(await findProfile(ctx.db, id)), 'suspend', {
       statusReason: reason,
     });
-    for (const booking of await recentBookingsOf(ctx.db, id, plus(ctx.clock.now(), -DAY)))
-      await applySuspension(ctx, booking);
+    const bookings = await recentBookingsOf(ctx.db, id, plus(ctx.clock.now(), -DAY));
+    for (const booking of bookings) await applySuspension(ctx, booking);
+    const bookingIds = bookings.map((booking) => booking.id);
+    await ctx.db.commit(await withdrawAnswers(ctx, [id], bookingIds));
     return answer;
   });

@@ -3,9 +3,10 @@ import { deletionBlocked } from '@dodam/domain/refusals/family';
 import { addMonths, koreanDate, koreanInstant } from '@dodam/domain/rules/time';
 import type { Actor } from '../../core/access';
 import type { Context } from '../../core/context';
-import { changeUser } from '../../repository/account/users';
+import { changeUser, operatorIds } from '../../repository/account/users';
 import * as repository from '../../repository/family/deletion';
 import { readUser } from '../account/profile';
+import { withdrawAnswers } from '../account/storedAnswers';
 import { eraseUploads } from '../account/uploads';
 
 const KEPT_MONTHS = 5 * 12;
@@ -24,7 +25,10 @@ export const deleteAccount = (ctx: Context, { id }: Actor, removePosts: boolean)
 
     const now = ctx.clock.now();
     await repository.keepSuspension(db, id, cipher.digest(contact), now);
+    const others = [...(await operatorIds(db)), ...(await repository.acquaintanceIds(db, id))];
+    const records = [id, ...(await repository.bookingIds(db, id))];
     await db.commit(
+      await withdrawAnswers(ctx, others, records),
       eraseUploads(ctx, await repository.personalUploadIds(db, id)),
       changeUser(
         { id },

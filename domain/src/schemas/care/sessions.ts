@@ -42,6 +42,7 @@ export const messageInput = z.object({ body: text(1000) });
 
 export const message = z.object({
   id: z.string(),
+  bookingId: z.string(),
   number: z.number().describe('1 for the first message of a booking'),
   senderId: z.string(),
   body: z.string(),
@@ -69,6 +70,7 @@ export const logInput = z
 
 export const logEntry = z.object({
   id: z.string(),
+  bookingId: z.string(),
   kind: z.enum(logKinds),
   note: z.string(),
   photoUrl: z.string().nullable(),
