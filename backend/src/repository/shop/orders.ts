@@ -1,11 +1,12 @@
 import { boughtStatuses, type OrderStatus } from '@dodam/domain/rules/shop/orders';
 import type { PageQuery } from '@dodam/domain/schemas/common';
-import { and, desc, eq, getTableColumns, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { firstRow, prepared, type Db } from '../../core/database/db';
 import { nestedRows } from '../../core/database/nested';
 import { insertRows, updateRow } from '../../core/database/writes';
 import { byCreation, pageOf } from '../../core/paging';
 import { timeline, type TimelineRow } from '../../models/account/history';
+import { users } from '../../models/account/users';
 import {
   orderLines,
   orders,
@@ -112,6 +113,7 @@ export const buyersOf = (db: Db, productId: string) =>
     .selectDistinctOn([orders.userId], { userId: orders.userId, orderId: orders.id })
     .from(orderLines)
     .innerJoin(orders, eq(orders.id, orderLines.orderId))
+    .innerJoin(users, and(eq(users.id, orders.userId), isNull(users.deletedAt)))
     .where(and(eq(orderLines.productId, productId), ne(orders.status, 'cancelled')))
     .orderBy(orders.userId, desc(orders.turn));
 
