@@ -1,7 +1,9 @@
 import { invalidInput } from '@dodam/domain/refusals/common';
 import type { Page, PageQuery } from '@dodam/domain/schemas/common';
-import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
+import type { Db } from './database/db';
 
 type Key = string | number | boolean | Date;
 const cursorKeys = z.array(z.union([z.string(), z.number(), z.boolean()]));
@@ -25,10 +27,16 @@ interface Slice {
   limit: number;
 }
 
+interface Sort<Row> {
+  by: SQLWrapper[];
+  direction: 'asc' | 'desc';
+  keys: (row: Row) => Key[];
+}
+
 /** One page in the order of `by`, whose last column is unique and none of whose columns is null. */
 export async function pageOf<Row>(
   query: PageQuery,
-  sort: { by: SQLWrapper[]; direction: 'asc' | 'desc'; keys: (row: NoInfer<Row>) => Key[] },
+  sort: Sort<NoInfer<Row>>,
   select: (slice: Slice) => PromiseLike<Row[]>,
 ): Promise<Page<Row>> {
   const ascending = sort.direction === 'asc';
@@ -42,6 +50,23 @@ export async function pageOf<Row>(
   const last = rows.length > query.limit ? items.at(-1) : undefined;
   return { items, nextCursor: last ? encodeCursor(sort.keys(last)) : null };
 }
+
+/** One page of a table's own rows. */
+export const pageOfTable = <Table extends PgTable>(
+  db: Db,
+  table: Table,
+  where: SQL | undefined,
+  query: PageQuery,
+  sort: Sort<Table['$inferSelect']>,
+) =>
+  pageOf<Table['$inferSelect']>(query, sort, ({ after, order, limit }) =>
+    db
+      .select()
+      .from(table as PgTable)
+      .where(and(where, after))
+      .orderBy(...order)
+      .limit(limit),
+  );
 
 /** The usual order: by creation, then id. */
 export const byCreation = (table: { createdAt: SQLWrapper; id: SQLWrapper }, direction: 'asc' | 'desc') => ({

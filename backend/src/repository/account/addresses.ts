@@ -2,7 +2,7 @@ import type { PageQuery } from '@dodam/domain/schemas/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { firstRow, prepared, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
-import { byCreation, pageOf } from '../../core/paging';
+import { byCreation, pageOfTable } from '../../core/paging';
 import { addresses, type AddressRow } from '../../models/account/household';
 
 export const addressesOf = (db: Db, userId: string) =>
@@ -20,14 +20,7 @@ export const findOwnAddress = (db: Db, userId: string, id: string) =>
   firstRow(ownAddressQuery(db).execute({ id, userId }));
 
 export const pageAddresses = (db: Db, userId: string, query: PageQuery) =>
-  pageOf<AddressRow>(query, byCreation(addresses, 'asc'), ({ after, order, limit }) =>
-    db
-      .select()
-      .from(addresses)
-      .where(and(eq(addresses.userId, userId), after))
-      .orderBy(...order)
-      .limit(limit),
-  );
+  pageOfTable(db, addresses, eq(addresses.userId, userId), query, byCreation(addresses, 'asc'));
 
 export const insertAddress = (row: AddressRow) => insertRows(addresses, [row]);
 

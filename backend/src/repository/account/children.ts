@@ -2,7 +2,7 @@ import type { PageQuery } from '@dodam/domain/schemas/common';
 import { and, eq } from 'drizzle-orm';
 import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
-import { byCreation, pageOf } from '../../core/paging';
+import { byCreation, pageOfTable } from '../../core/paging';
 import { children, type ChildRow } from '../../models/account/household';
 
 export const childrenOf = (db: Db, userId: string) =>
@@ -17,14 +17,7 @@ export const findOwnChild = (db: Db, userId: string, id: string) =>
   );
 
 export const pageChildren = (db: Db, userId: string, query: PageQuery) =>
-  pageOf<ChildRow>(query, byCreation(children, 'asc'), ({ after, order, limit }) =>
-    db
-      .select()
-      .from(children)
-      .where(and(eq(children.userId, userId), after))
-      .orderBy(...order)
-      .limit(limit),
-  );
+  pageOfTable(db, children, eq(children.userId, userId), query, byCreation(children, 'asc'));
 
 export const insertChild = (row: ChildRow) => insertRows(children, [row]);
 

@@ -1,24 +1,18 @@
 import type { PageQuery } from '@dodam/domain/schemas/common';
-import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../core/database/db';
 import { asWrite, insertRows } from '../../core/database/writes';
-import { byCreation, pageOf } from '../../core/paging';
-import { inbox, outbox, type InboxRow } from '../../models/account/inbox';
+import { byCreation, pageOfTable } from '../../core/paging';
+import { inbox, outbox } from '../../models/account/inbox';
 import { devices } from '../../models/account/sessions';
 import { users } from '../../models/account/users';
+import { overdue } from '../claim';
 
 export const insertInbox = (rows: (typeof inbox.$inferInsert)[]) => insertRows(inbox, rows);
 export const insertOutbox = (rows: (typeof outbox.$inferInsert)[]) => insertRows(outbox, rows);
 
 export const pageInbox = (db: Db, userId: string, query: PageQuery) =>
-  pageOf<InboxRow>(query, byCreation(inbox, 'desc'), ({ after, order, limit }) =>
-    db
-      .select()
-      .from(inbox)
-      .where(and(eq(inbox.userId, userId), after))
-      .orderBy(...order)
-      .limit(limit),
-  );
+  pageOfTable(db, inbox, eq(inbox.userId, userId), query, byCreation(inbox, 'desc'));
 
 const unreadOf = (userId: string) => and(eq(inbox.userId, userId), isNull(inbox.readAt));
 
@@ -39,19 +33,12 @@ export async function setRead(db: Db, userId: string, ids: string[] | undefined,
 }
 
 /** Takes due messages for this process until `retryAt`, when any that are still here are due again. */
-export function claimOutbox(db: Db, now: Date, retryAt: Date, limit: number) {
-  const due = db
-    .select({ id: outbox.id })
-    .from(outbox)
-    .where(lte(outbox.dueAt, now))
-    .orderBy(outbox.dueAt)
-    .limit(limit);
-  return db
+export const claimOutbox = (db: Db, now: Date, retryAt: Date, limit: number) =>
+  db
     .update(outbox)
     .set({ dueAt: retryAt, attempts: sql`${outbox.attempts} + 1` })
-    .where(sql`${outbox.id} = any(array(${due.for('update', { skipLocked: true })}))`)
+    .where(overdue(db, outbox, { dueAt: outbox.dueAt, now, limit }))
     .returning();
-}
 
 /** The phones that want these entries, as they are now: a token may have changed hands since. */
 export const pushTargets = (db: Db, ids: string[]) =>

@@ -2,7 +2,7 @@ import type { PageQuery } from '@dodam/domain/schemas/common';
 import { and, eq, getTableColumns, inArray, like, not, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { containing, firstRow, type Db } from '../../core/database/db';
-import { pageOf } from '../../core/paging';
+import { pageOfTable } from '../../core/paging';
 import { neighborhoods, type NeighborhoodRow } from '../../models/account/neighborhoods';
 
 export const findNeighborhood = (db: Db, id: string) =>
@@ -11,22 +11,15 @@ export const findNeighborhood = (db: Db, id: string) =>
 export const allNeighborhoods = (db: Db) => db.select().from(neighborhoods);
 
 export const pageNeighborhoods = (db: Db, filter: { words: string[]; ids?: string[] }, query: PageQuery) =>
-  pageOf<NeighborhoodRow>(
+  pageOfTable(
+    db,
+    neighborhoods,
+    and(
+      filter.ids ? inArray(neighborhoods.id, filter.ids) : not(neighborhoods.retired),
+      ...filter.words.map((word) => like(neighborhoods.searchText, containing(word))),
+    ),
     query,
     { by: [neighborhoods.id], direction: 'asc', keys: (row) => [row.id] },
-    ({ after, order, limit }) =>
-      db
-        .select()
-        .from(neighborhoods)
-        .where(
-          and(
-            filter.ids ? inArray(neighborhoods.id, filter.ids) : not(neighborhoods.retired),
-            ...filter.words.map((word) => like(neighborhoods.searchText, containing(word))),
-            after,
-          ),
-        )
-        .orderBy(...order)
-        .limit(limit),
   );
 
 export const allCentres = (db: Db) =>

@@ -3,7 +3,7 @@ import type { PageQuery } from '@dodam/domain/schemas/common';
 import { and, eq, getTableColumns, isNotNull, isNull, like, notLike, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { onlyRow, type Db } from '../../core/database/db';
-import { byCreation, pageOf } from '../../core/paging';
+import { byCreation, pageOf, pageOfTable } from '../../core/paging';
 import { operatorLog } from '../../models/account/history';
 import { reports, type ReportRow } from '../../models/account/reports';
 import { users, type UserRow } from '../../models/account/users';
@@ -49,17 +49,11 @@ export const pageReports = (db: Db, query: ReportQueueQuery) =>
   );
 
 export const pageSuspended = (db: Db, query: PageQuery) =>
-  pageOf<UserRow>(
-    query,
-    { by: [users.suspendedAt, users.id], direction: 'desc', keys: (row) => [row.suspendedAt ?? '', row.id] },
-    ({ after, order, limit }) =>
-      db
-        .select()
-        .from(users)
-        .where(and(isNotNull(users.suspendedAt), isNull(users.deletedAt), after))
-        .orderBy(...order)
-        .limit(limit),
-  );
+  pageOfTable(db, users, and(isNotNull(users.suspendedAt), isNull(users.deletedAt)), query, {
+    by: [users.suspendedAt, users.id],
+    direction: 'desc',
+    keys: (row) => [row.suspendedAt ?? '', row.id],
+  });
 
 type LogRow = typeof operatorLog.$inferSelect & Record<'operatorContact' | 'targetNickname', string | null>;
 

@@ -4,7 +4,7 @@ import { and, eq, gt, gte, inArray, lt, lte, ne, notInArray, or, sql } from 'dri
 import type { z } from 'zod';
 import { firstRow, onlyRow, prepared, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
-import { pageOf } from '../../core/paging';
+import { pageOfTable } from '../../core/paging';
 import { bookedChildren, bookings, type BookingRow } from '../../models/care/bookings';
 
 const active = inArray(bookings.status, activeStatuses);
@@ -122,21 +122,11 @@ export function pageBookings(db: Db, filter: BookingFilter) {
     groupId && eq(bookings.groupId, groupId),
     problem && sql`${bookings.problemOpen}`,
   ].map((condition) => condition || undefined);
-  return pageOf<BookingRow>(
-    filter,
-    {
-      by: [bookings.startAt, bookings.id],
-      direction: scope === 'active' ? 'asc' : 'desc',
-      keys: (row) => [row.startAt, row.id],
-    },
-    ({ after, order, limit }) =>
-      db
-        .select()
-        .from(bookings)
-        .where(and(...conditions, after))
-        .orderBy(...order)
-        .limit(limit),
-  );
+  return pageOfTable(db, bookings, and(...conditions), filter, {
+    by: [bookings.startAt, bookings.id],
+    direction: scope === 'active' ? 'asc' : 'desc',
+    keys: (row) => [row.startAt, row.id],
+  });
 }
 
 export const countWaiting = (db: Db, userId: string) =>

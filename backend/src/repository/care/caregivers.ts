@@ -4,7 +4,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
-import { pageOf } from '../../core/paging';
+import { pageOf, pageOfTable } from '../../core/paging';
 import { neighborhoods } from '../../models/account/neighborhoods';
 import { users } from '../../models/account/users';
 import { caregivers, savedCaregivers, type CaregiverRow } from '../../models/care/caregivers';
@@ -90,18 +90,8 @@ export const deleteSaved = (db: Db, userId: string, caregiverId: string) =>
   );
 
 export const pageSaved = (db: Db, userId: string, query: PageQuery) =>
-  pageOf<typeof savedCaregivers.$inferSelect>(
-    query,
-    {
-      by: [savedCaregivers.createdAt, savedCaregivers.caregiverId],
-      direction: 'desc',
-      keys: (row) => [row.createdAt, row.caregiverId],
-    },
-    ({ after, order, limit }) =>
-      db
-        .select()
-        .from(savedCaregivers)
-        .where(and(eq(savedCaregivers.userId, userId), after))
-        .orderBy(...order)
-        .limit(limit),
-  );
+  pageOfTable(db, savedCaregivers, eq(savedCaregivers.userId, userId), query, {
+    by: [savedCaregivers.createdAt, savedCaregivers.caregiverId],
+    direction: 'desc',
+    keys: (row) => [row.createdAt, row.caregiverId],
+  });

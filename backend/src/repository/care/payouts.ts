@@ -1,11 +1,12 @@
 import type { PayoutStatus } from '@dodam/domain/rules/care/payouts';
 import type { PageQuery } from '@dodam/domain/schemas/common';
-import { and, eq, getTableColumns, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm';
 import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows } from '../../core/database/writes';
 import { byCreation, pageOf } from '../../core/paging';
 import { users } from '../../models/account/users';
 import { earnings, payouts, type PayoutRow } from '../../models/care/earnings';
+import { overdue } from '../claim';
 
 const payableBefore = (cutoff: Date) => and(isNull(earnings.payoutId), lt(earnings.payableFrom, cutoff));
 
@@ -45,14 +46,12 @@ export const insertPayout = (
 ];
 
 /** Takes due payouts for this process until `retryAt`. */
-export function claimDuePayouts(db: Db, now: Date, retryAt: Date, limit: number) {
-  const due = db.select({ id: payouts.id }).from(payouts).where(lte(payouts.retryAt, now)).limit(limit);
-  return db
+export const claimDuePayouts = (db: Db, now: Date, retryAt: Date, limit: number) =>
+  db
     .update(payouts)
     .set({ retryAt })
-    .where(inArray(payouts.id, due.for('update', { skipLocked: true })))
+    .where(overdue(db, payouts, { dueAt: payouts.retryAt, now, limit }))
     .returning();
-}
 
 export const hastenFailedPayouts = (db: Db, caregiverId: string, retryAt: Date) =>
   asWrite(

@@ -2,7 +2,7 @@ import type { PageQuery } from '@dodam/domain/schemas/common';
 import { and, eq, not, inArray } from 'drizzle-orm';
 import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
-import { byCreation, pageOf } from '../../core/paging';
+import { byCreation, pageOfTable } from '../../core/paging';
 import { bookings, type BookingRow } from '../../models/care/bookings';
 import {
   bookingMessages,
@@ -22,17 +22,11 @@ export const setMessageCounts = (
 ) => updateRow(bookings, { id }, counts);
 
 export const pageMessages = (db: Db, bookingId: string, query: PageQuery) =>
-  pageOf<MessageRow>(
-    query,
-    { by: [bookingMessages.number], direction: 'desc', keys: (row) => [row.number] },
-    ({ after, order, limit }) =>
-      db
-        .select()
-        .from(bookingMessages)
-        .where(and(eq(bookingMessages.bookingId, bookingId), after))
-        .orderBy(...order)
-        .limit(limit),
-  );
+  pageOfTable(db, bookingMessages, eq(bookingMessages.bookingId, bookingId), query, {
+    by: [bookingMessages.number],
+    direction: 'desc',
+    keys: (row) => [row.number],
+  });
 
 export const insertLogEntry = (row: LogRow) => insertRows(careLog, [row]);
 
@@ -42,25 +36,17 @@ export const findLogEntry = (db: Db, id: string) =>
 export const deleteLogEntry = (db: Db, id: string) => asWrite(db.delete(careLog).where(eq(careLog.id, id)));
 
 export const pageLog = (db: Db, bookingId: string, query: PageQuery) =>
-  pageOf<LogRow>(query, byCreation(careLog, 'desc'), ({ after, order, limit }) =>
-    db
-      .select()
-      .from(careLog)
-      .where(and(eq(careLog.bookingId, bookingId), after))
-      .orderBy(...order)
-      .limit(limit),
-  );
+  pageOfTable(db, careLog, eq(careLog.bookingId, bookingId), query, byCreation(careLog, 'desc'));
 
 export const insertCareReview = (row: CareReviewRow) => insertRows(careReviews, [row]);
 
 export const pageCareReviews = (db: Db, caregiverId: string, query: PageQuery) =>
-  pageOf<CareReviewRow>(query, byCreation(careReviews, 'desc'), ({ after, order, limit }) =>
-    db
-      .select()
-      .from(careReviews)
-      .where(and(eq(careReviews.caregiverId, caregiverId), not(careReviews.hidden), after))
-      .orderBy(...order)
-      .limit(limit),
+  pageOfTable(
+    db,
+    careReviews,
+    and(eq(careReviews.caregiverId, caregiverId), not(careReviews.hidden)),
+    query,
+    byCreation(careReviews, 'desc'),
   );
 
 export const findCareReviews = (db: Db, ids: string[]) =>

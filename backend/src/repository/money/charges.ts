@@ -1,7 +1,8 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { firstRow, prepared, type Db } from '../../core/database/db';
 import { insertRows, updateRow } from '../../core/database/writes';
 import { charges, type Charge } from '../../models/money/charges';
+import { overdue } from '../claim';
 
 export const findCharge = (db: Db, id: string) =>
   firstRow(db.select().from(charges).where(eq(charges.id, id)));
@@ -27,15 +28,9 @@ export const endCharge = ({ id, status, ref }: Charge) =>
   updateRow(charges, { id, status: 'open' }, { status, ref });
 
 /** Takes overdue attempts for this process until `nextCheck`. */
-export function claimOpenCharges(db: Db, now: Date, nextCheck: Date, limit: number) {
-  const due = db
-    .select({ id: charges.id })
-    .from(charges)
-    .where(and(eq(charges.status, 'open'), lte(charges.checkAt, now)))
-    .limit(limit);
-  return db
+export const claimOpenCharges = (db: Db, now: Date, nextCheck: Date, limit: number) =>
+  db
     .update(charges)
     .set({ checkAt: nextCheck })
-    .where(inArray(charges.id, due.for('update', { skipLocked: true })))
+    .where(overdue(db, charges, { dueAt: charges.checkAt, now, limit, where: eq(charges.status, 'open') }))
     .returning();
-}

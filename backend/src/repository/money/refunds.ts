@@ -1,9 +1,10 @@
 import type { PageQuery } from '@dodam/domain/schemas/common';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { firstRow, prepared, type Db } from '../../core/database/db';
 import { insertRows, updateRow } from '../../core/database/writes';
-import { byCreation, pageOf } from '../../core/paging';
+import { byCreation, pageOfTable } from '../../core/paging';
 import { charges, refunds, type Charge, type RefundRow } from '../../models/money/charges';
+import { overdue } from '../claim';
 
 const isOwed = eq(refunds.status, 'pending');
 
@@ -31,25 +32,12 @@ export const changeOwedRefund = ({ id, attempt }: RefundRow, changes: Partial<Re
   updateRow(refunds, { id, attempt, status: 'pending' }, changes);
 
 /** Takes due refunds for this process until `retryAt`. */
-export function claimDueRefunds(db: Db, now: Date, retryAt: Date, limit: number) {
-  const due = db
-    .select({ id: refunds.id })
-    .from(refunds)
-    .where(and(isOwed, lte(refunds.retryAt, now)))
-    .limit(limit);
-  return db
+export const claimDueRefunds = (db: Db, now: Date, retryAt: Date, limit: number) =>
+  db
     .update(refunds)
     .set({ retryAt })
-    .where(inArray(refunds.id, due.for('update', { skipLocked: true })))
+    .where(overdue(db, refunds, { dueAt: refunds.retryAt, now, limit, where: isOwed }))
     .returning();
-}
 
 export const pageOwedRefunds = (db: Db, query: PageQuery) =>
-  pageOf<RefundRow>(query, byCreation(refunds, 'asc'), ({ after, order, limit }) =>
-    db
-      .select()
-      .from(refunds)
-      .where(and(isOwed, after))
-      .orderBy(...order)
-      .limit(limit),
-  );
+  pageOfTable(db, refunds, isOwed, query, byCreation(refunds, 'asc'));
