@@ -69,5 +69,4 @@ export interface Hooks {
   careCardChanged?: (ctx: Context, childId: string) => Promise<Writes>;
   /** Throws a refusal to keep the child. */
   removingChild?: (ctx: Context, childId: string) => Promise<Writes>;
-  blocking?: (ctx: Context, blockerId: string, blockedId: string) => Promise<Writes>;
 }

@@ -1,5 +1,5 @@
 import { fileUnreadable, pictureTooLarge } from '@dodam/domain/refusals/account';
-import { MAX_PICTURE_PIXELS, PICTURE_WIDTHS } from '@dodam/domain/rules/account/uploads';
+import { FULL_WIDTH, MAX_PICTURE_PIXELS } from '@dodam/domain/rules/account/uploads';
 import { fileTypeFromBuffer } from 'file-type';
 
 export const WEBP = 'image/webp';
@@ -19,8 +19,6 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   turn = result.catch(() => undefined);
   return result;
 }
-
-export const FULL_WIDTH = Math.max(...PICTURE_WIDTHS);
 
 // sharp is large, and many processes never see an upload.
 async function open(bytes: Buffer) {

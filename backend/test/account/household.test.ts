@@ -1,7 +1,8 @@
 import { DAY } from '@dodam/domain/rules/time';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { HOME, useApp } from '../support/app';
+import { useApp } from '../support/app';
+import { HOME } from '../support/fixtures';
 
 const app = useApp();
 const profile = { nickname: '하루맘', stage: 'toddler', neighborhoodId: '1144069000' };

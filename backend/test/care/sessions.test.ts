@@ -1,6 +1,7 @@
 import { DAY } from '@dodam/domain/rules/time';
 import { expect, test } from 'vitest';
-import { HOME, useApp } from '../support/app';
+import { useApp } from '../support/app';
+import { HOME } from '../support/fixtures';
 import { careKit, expectRefusal } from './people';
 
 const app = useApp();

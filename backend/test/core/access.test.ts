@@ -4,7 +4,8 @@ import { DAY } from '@dodam/domain/rules/time';
 import { expect, test } from 'vitest';
 import { approvedCaregiver, askForCare } from '../family/support';
 import { APPROVE, line, useShop } from '../shop/support';
-import { HOME, useApp } from '../support/app';
+import { useApp } from '../support/app';
+import { HOME } from '../support/fixtures';
 
 const app = useApp();
 const shop = useShop(app);

@@ -1,6 +1,7 @@
 import { DAY } from '@dodam/domain/rules/time';
 import { expect, test } from 'vitest';
-import { HOME, START, useApp } from '../support/app';
+import { START, useApp } from '../support/app';
+import { HOME } from '../support/fixtures';
 
 const app = useApp();
 const key = (value: string) => ({ 'idempotency-key': value });

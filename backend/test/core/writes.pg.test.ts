@@ -3,7 +3,8 @@ import { insertRows } from '../../src/core/database/writes';
 import { isBadValue } from '../../src/core/errors';
 import { newId } from '../../src/core/ids';
 import { users } from '../../src/models/account/users';
-import { HOME, useApp } from '../support/app';
+import { useApp } from '../support/app';
+import { HOME } from '../support/fixtures';
 import { testWrites } from './writes.suite';
 
 const app = useApp();

@@ -2,7 +2,8 @@ import { DAY } from '@dodam/domain/rules/time';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { line, useShop } from '../shop/support';
-import { HOME, useApp } from '../support/app';
+import { useApp } from '../support/app';
+import { HOME } from '../support/fixtures';
 import { fail } from '../support/processor';
 import { approvedCaregiver, askForCare, tablesHolding } from './support';
 
@@ -78,6 +79,15 @@ test('nothing that they or an operator typed about them remains', async () => {
   await app.runDue();
   expect(await tablesHolding(app, 'TYPED')).toEqual([]);
   await app.expectCleanBooks();
+});
+
+test('a later recall or block leaves no trace of them', async () => {
+  const [buyer, other, product] = [await app.member(), await app.member(), await shop.product()];
+  await shop.delivered(buyer, [line(product)]);
+  await buyer.ok.delete('/me');
+  await shop.admin('post', `/products/${product.id}/recall`, { notice: 'RECALLED' });
+  expect(await tablesHolding(app, 'RECALLED')).toEqual(['products']);
+  expect((await other.put(`/me/blocks/${buyer.id}`)).status).toBe(404);
 });
 
 test('afterwards nothing of the family remains outside the order records, which go after five years', async () => {

@@ -2,7 +2,8 @@ import { koreanDate, koreanInstant } from '@dodam/domain/rules/time';
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { line, useShop } from '../shop/support';
-import { HOME, useApp } from '../support/app';
+import { useApp } from '../support/app';
+import { HOME } from '../support/fixtures';
 import { approvedCaregiver, askForCare } from './support';
 
 const app = useApp();

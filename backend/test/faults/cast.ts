@@ -1,6 +1,7 @@
 import { DAY } from '@dodam/domain/rules/time';
-import { HOME, PRODUCT, PROFILE } from '../production/support/shopper';
+import { PRODUCT } from '../production/support/shopper';
 import { fileForm } from '../support/client';
+import { HOME, PROFILE } from '../support/fixtures';
 import { OWNER, type World } from './world';
 
 const WHOLE_WEEK = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start: '00:00', end: '24:00' }));

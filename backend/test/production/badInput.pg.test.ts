@@ -8,8 +8,9 @@ import { demoClock } from '../../src/libs/demoClock';
 import { tableNames } from '../../src/repository/installation/tables';
 import { PARENT_CONTACT, CAREGIVER_CONTACT } from '../../src/seeder/people';
 import { seedSamples } from '../../src/seeder/samples';
-import { HOME, START, useApp } from '../support/app';
+import { START, useApp } from '../support/app';
 import { fileForm, picture } from '../support/client';
+import { HOME } from '../support/fixtures';
 import { fitting, spoiled } from './support/spoil';
 
 let clock;

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@dodam/domain/rules/time';
 import { afterEach, describe, expect, test } from 'vitest';
-import { HOME, useApp } from '../support/app';
+import { useApp } from '../support/app';
+import { HOME } from '../support/fixtures';
 import { APPROVE, codeOf, DECLINE, line, PARCEL, useShop } from './support';
 
 const app = useApp();

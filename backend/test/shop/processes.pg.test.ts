@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { afterAll, expect, test } from 'vitest';
 import { packagePath } from '../../src/core/paths';
-import { HOME } from '../support/app';
 import { newPostgresUrl } from '../support/database';
+import { HOME } from '../support/fixtures';
 import { APPROVE, line } from './support';
 
 const folder = mkdtempSync(join(tmpdir(), 'dodam-'));

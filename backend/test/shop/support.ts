@@ -1,5 +1,6 @@
 import { HOUR } from '@dodam/domain/rules/time';
 import type { Member, TestApp } from '../support/app';
+import { PRODUCT } from '../support/fixtures';
 
 export const APPROVE = { paymentMethod: 'test_approve' };
 export const DECLINE = { paymentMethod: 'test_decline' };
@@ -24,19 +25,7 @@ export function useShop(app: TestApp) {
     (await operator()).ok[method](`/admin${path}`, body);
   const inHours = (hours: number) => new Date(app.clock.now().getTime() + hours * HOUR).toISOString();
 
-  const product = (fields = {}) =>
-    admin('post', '/products', {
-      title: '배앓이 방지 젖병 세트',
-      description: '',
-      images: [],
-      category: 'feeding',
-      price: 25_000,
-      stock: 20,
-      curated: true,
-      active: true,
-      options: [],
-      ...fields,
-    });
+  const product = (fields = {}) => admin('post', '/products', { ...PRODUCT, ...fields });
 
   const dealOn = ({ id }, fields = {}) =>
     admin('post', '/deals', {

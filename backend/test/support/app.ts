@@ -5,21 +5,14 @@ import { buildApp } from '../../src/app';
 import { newKey } from '../../src/libs/cipher';
 import { memoryFiles } from '../../src/libs/files/memory';
 import { testProcessor } from '../../src/libs/payments/testProcessor';
-import { MANGWON_1, OPERATOR_CONTACT, seedStarter } from '../../src/seeder/starter';
+import { OPERATOR_CONTACT, seedStarter } from '../../src/seeder/starter';
 import { createClient } from './client';
 import { openTestDatabase } from './database';
+import { HOME, PROFILE } from './fixtures';
 import { scriptable } from './processor';
 
 /** Wednesday, 10:00 in Korea. The clock stands still until a test moves it. */
 export const START = '2027-01-06T10:00:00+09:00';
-
-export const HOME = {
-  recipient: '하루맘',
-  phone: '010-1234-5678',
-  line1: '예시로 12',
-  line2: '302호',
-  postcode: '04021',
-};
 
 export async function startApp({ settings = {}, ports = {} } = {}) {
   const db = await openTestDatabase();
@@ -67,13 +60,7 @@ export async function startApp({ settings = {}, ports = {} } = {}) {
   /** Someone new, with a profile in Mangwon 1-dong and an address. */
   async function member(profile = {}) {
     const client = await signIn();
-    await client.ok.put('/me/profile', {
-      nickname: '하루맘',
-      stage: 'toddler',
-      neighborhoodId: MANGWON_1,
-      acceptTerms: true,
-      ...profile,
-    });
+    await client.ok.put('/me/profile', { ...PROFILE, ...profile });
     return { ...client, addressId: (await client.ok.post('/me/addresses', HOME)).id as string };
   }
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { openMoves } from '../../src/rules/moves';
-import { categoryName, inLanguage, shownFamilies } from '../../src/rules/shop/catalog';
+import { shownFamilies } from '../../src/rules/account/neighborhoods';
+import { categoryName, inLanguage } from '../../src/rules/shop/catalog';
 import { assertNewOrder, assertReuse, mergeChoices } from '../../src/rules/shop/checkout';
 import { familyWarnings, shelfReason } from '../../src/rules/shop/family';
 import { orderMoves, orderNumber, orderStatuses, paymentStates } from '../../src/rules/shop/orders';

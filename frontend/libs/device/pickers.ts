@@ -1,14 +1,12 @@
-import { PICTURE_WIDTHS } from '@dodam/domain/rules/account/uploads';
+import { FULL_WIDTH } from '@dodam/domain/rules/account/uploads';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import type { PickedFile } from './types';
 
-const MAX_WIDTH = Math.max(...PICTURE_WIDTHS);
-
 async function toJpeg({ uri, width }: ImagePickerAsset): Promise<PickedFile> {
   const context = ImageManipulator.manipulate(uri);
-  if (width > MAX_WIDTH) context.resize({ width: MAX_WIDTH });
+  if (width > FULL_WIDTH) context.resize({ width: FULL_WIDTH });
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
   return { uri: saved.uri, name: 'photo.jpg', type: 'image/jpeg' };

@@ -2,6 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { commonNow } from '@/libs/i18n/common';
 import { confirm } from '@/libs/stores/dialog';
+import { toast } from '@/libs/utils/toast';
+import { useScreenState } from './useScreenState';
 
 export const confirmDiscard = (): Promise<boolean> => confirm({ ...commonNow().discard, danger: true });
 
@@ -14,5 +16,16 @@ export function useLeaveGuard(unsaved: boolean): () => void {
   });
   return () => {
     saved.current = true;
+  };
+}
+
+/** The guard of a form that goes back once it is saved. Call the returned function then, with what to tell the person. */
+export function useLeaveAfterSave(unsaved: boolean): (note: string) => void {
+  const allowLeaving = useLeaveGuard(unsaved);
+  const { goBack } = useScreenState();
+  return (note) => {
+    allowLeaving();
+    toast(note);
+    goBack?.();
   };
 }

@@ -16,12 +16,10 @@ import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
 import { useProductStanding } from '@/libs/hooks/shop/useInterests';
 import { useSaveProductReview } from '@/libs/hooks/shop/useReviews';
 import { useApiForm } from '@/libs/hooks/useApiForm';
-import { useLeaveGuard } from '@/libs/hooks/useLeaveGuard';
-import { useScreenState } from '@/libs/hooks/useScreenState';
+import { useLeaveAfterSave } from '@/libs/hooks/useLeaveGuard';
 import { useUploads } from '@/libs/hooks/useUploads';
 import { useCommonText } from '@/libs/i18n/common';
 import { useShopText } from '@/libs/i18n/shop/browsing';
-import { toast } from '@/libs/utils/toast';
 
 export default function ProductReviewEditorScreen({ route: { params } }: ScreenProps<'ProductReviewEditor'>) {
   const { reviews: t } = useShopText();
@@ -37,19 +35,16 @@ function Editor({ productId, review }: { productId: string; review: ProductRevie
   const t = shop.reviews;
   const common = useCommonText();
   const goods = useGoodsText();
-  const { goBack } = useScreenState();
   const product = useProduct(productId).data;
   const save = useSaveProductReview();
   const form = useApiForm(productReviewInput, { rating: review?.rating, text: review?.text ?? '' });
   const rating = useController({ control: form.control, name: 'rating' }).field;
   const photos = useUploads({ purpose: 'product_review', max: MAX_REVIEW_PHOTOS, initial: review?.photos });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty || photos.items.some(({ file }) => file));
+  const leave = useLeaveAfterSave(form.formState.isDirty || photos.items.some(({ file }) => file));
 
   const post = form.submit(async (values) => {
     await save.mutateAsync({ params: { id: productId }, body: { ...values, photos: photos.urls } });
-    allowLeaving();
-    toast(t.posted);
-    goBack?.();
+    leave(t.posted);
   });
 
   return (

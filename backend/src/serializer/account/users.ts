@@ -1,9 +1,8 @@
+import { FORMER_MEMBER } from '@dodam/domain/rules/account/members';
 import { nextNeighborhoodChange } from '@dodam/domain/rules/account/neighborhoods';
 import type { Language } from '@dodam/domain/rules/language';
 import type { NeighborhoodRow } from '../../models/account/neighborhoods';
 import type { UserRow } from '../../models/account/users';
-
-export const FORMER_MEMBER = { en: 'Former member', ko: '탈퇴한 회원' };
 
 /** For a record that needed a profile, where only deletion can have emptied the nickname. */
 export const named = <Row extends { nickname: string }>(row: Row, language: Language) => ({

@@ -1,5 +1,5 @@
+import { shownFamilies } from '@dodam/domain/rules/account/neighborhoods';
 import { bookingPrice } from '@dodam/domain/rules/care/prices';
-import { shownRebooked } from '@dodam/domain/rules/care/search';
 import type { Span } from '@dodam/domain/rules/care/spans';
 import type { Cipher } from '../../libs/cipher';
 import type { CaregiverRow } from '../../models/care/caregivers';
@@ -32,7 +32,7 @@ export const cardAnswer = (listing: Listing, bookable: boolean, wanted?: Span) =
   ...reputation(listing),
   slots: slotsAnswer(listing),
   status: 'approved' as const,
-  rebookedNearby: shownRebooked(listing.rebooked),
+  rebookedNearby: shownFamilies(listing.rebooked),
   bookable,
   price: wanted ? bookingPrice(listing.hourlyRate, wanted) : null,
 });

@@ -1,7 +1,7 @@
+import { FORMER_MEMBER } from '@dodam/domain/rules/account/members';
 import type { Language } from '@dodam/domain/rules/language';
 import { shorten } from '@dodam/domain/rules/text';
 import type { Author, ShownPost } from '../../repository/community/posts';
-import { FORMER_MEMBER } from '../account/users';
 
 const EXCERPT_LENGTH = 120;
 

@@ -6,12 +6,18 @@ import type { Context } from '../../core/context';
 import type { Db } from '../../core/database/db';
 import { newId } from '../../core/ids';
 import { findNeighborhood } from '../../repository/account/neighborhoods';
-import { changeUser, ensureUser, findUserWithNeighborhood } from '../../repository/account/users';
+import { changeUser, ensureUser, findUser, findUserWithNeighborhood } from '../../repository/account/users';
 import { userAnswer } from '../../serializer/account/users';
 import { recordConsents } from './consents';
 
 export const readUser = async (ctx: Context, id: string) =>
   userAnswer(found(await findUserWithNeighborhood(ctx.db, id)), ctx.clock.now());
+
+/** A deleted account answers as a missing one does. */
+export async function presentMember(ctx: Context, id: string) {
+  const member = await findUser(ctx.db, id);
+  return found(member?.deletedAt ? undefined : member);
+}
 
 export async function changeProfile(ctx: Context, id: string, input: z.output<typeof profileInput>) {
   const { nickname, stage, neighborhoodId, acceptTerms, acceptMarketing } = input;

@@ -11,6 +11,7 @@ import type { ReportRow } from '../../models/account/reports';
 import { insertReport, lockTarget, openReportsOf, wasActioned } from '../../repository/account/reports';
 import { findUser } from '../../repository/account/users';
 import { notify } from './inbox';
+import { presentMember } from './profile';
 
 type Target = Pick<ReportRow, 'targetType' | 'targetId'>;
 
@@ -67,8 +68,7 @@ export async function settleText(
 
 async function reportedMember(ctx: Context, actor: Actor, id: string): Promise<string> {
   if (id === actor.id) throw cannotReportSelf();
-  if (found(await findUser(ctx.db, id)).deletedAt) throw notFound();
-  return id;
+  return (await presentMember(ctx, id)).id;
 }
 
 export const fileReport = (ctx: Context, actor: Actor, input: ReportInput) =>

@@ -1,6 +1,7 @@
 import { notOwnUpload } from '@dodam/domain/refusals/account';
 import { found, notFound, operatorsOnly } from '@dodam/domain/refusals/common';
 import {
+  FULL_WIDTH,
   PICTURE_WIDTHS,
   pictureWidthFor,
   purposeRules,
@@ -13,7 +14,7 @@ import type { Context } from '../../core/context';
 import type { Writes } from '../../core/database/writes';
 import { loggable } from '../../core/errors';
 import { newId } from '../../core/ids';
-import { acceptFile, FULL_WIDTH, toWebp, WEBP } from '../../libs/images';
+import { acceptFile, toWebp, WEBP } from '../../libs/images';
 import type { Upload } from '../../models/account/uploads';
 import * as repository from '../../repository/account/uploads';
 import { logOperator } from './operatorLog';

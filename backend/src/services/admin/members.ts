@@ -1,26 +1,20 @@
 import { cannotSuspendOperator } from '@dodam/domain/refusals/account';
-import { found, notFound } from '@dodam/domain/refusals/common';
 import type { Localized } from '@dodam/domain/rules/language';
 import type { PageQuery } from '@dodam/domain/schemas/common';
 import type { Context } from '../../core/context';
 import { mapPage } from '../../core/paging';
 import type { UserRow } from '../../models/account/users';
-import { changeUser, findUser } from '../../repository/account/users';
+import { changeUser } from '../../repository/account/users';
 import { pageSuspended } from '../../repository/admin/desk';
 import { findProfile } from '../../repository/care/caregivers';
 import { notify } from '../account/inbox';
+import { presentMember } from '../account/profile';
 import { suspend as suspendCaregiver } from '../care/vetting';
 
 export const standingOf = ({ id, nickname, suspendedAt }: UserRow) => ({ userId: id, nickname, suspendedAt });
 
 export const suspendedMembers = async (ctx: Context, query: PageQuery) =>
   mapPage(await pageSuspended(ctx.db, query), standingOf);
-
-async function presentMember(ctx: Context, id: string): Promise<UserRow> {
-  const member = found(await findUser(ctx.db, id));
-  if (member.deletedAt) throw notFound();
-  return member;
-}
 
 async function setStanding(
   ctx: Context,

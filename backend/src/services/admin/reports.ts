@@ -1,4 +1,5 @@
 import { found, invalidState } from '@dodam/domain/refusals/common';
+import { FORMER_MEMBER } from '@dodam/domain/rules/account/members';
 import type { Language } from '@dodam/domain/rules/language';
 import type { ReportQueueQuery } from '@dodam/domain/schemas/admin/desk';
 import type { Context } from '../../core/context';
@@ -6,7 +7,6 @@ import { mapPage } from '../../core/paging';
 import { closeReports, findReport, lockTarget } from '../../repository/account/reports';
 import { findUser } from '../../repository/account/users';
 import { pageReports } from '../../repository/admin/desk';
-import { FORMER_MEMBER } from '../../serializer/account/users';
 import { findAllReported, findReported, settleText } from '../account/reports';
 import { standingOf, suspendAccount } from './members';
 

@@ -28,7 +28,7 @@ import { spendCode } from '../account/codes';
 import { notify } from '../account/inbox';
 import { mover } from '../account/moves';
 import { attachUploads, eraseUploads } from '../account/uploads';
-import { caregiverNotice } from './notices';
+import { caregiverNotice } from './caregiverNotices';
 
 export const moveCaregiver = mover(caregivers, caregiverMoves);
 

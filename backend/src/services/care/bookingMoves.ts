@@ -16,7 +16,7 @@ import { tallySession } from '../../repository/care/caregivers';
 import { mover } from '../account/moves';
 import { withdrawAnswers } from '../account/storedAnswers';
 import { moneyBetween } from './bookingMoney';
-import { bookingNotices } from './notices';
+import { bookingNotices } from './bookingNotices';
 
 /** The booking and the caller's side of it. Anyone else's answers 404. */
 export async function ownBooking(ctx: Context, actor: Actor, id: string, read = findBooking) {

@@ -12,7 +12,7 @@ import { deleteLogEntry, findLogEntry, insertLogEntry, pageLog } from '../../rep
 import { notify } from '../account/inbox';
 import { attachUploads, eraseUploads } from '../account/uploads';
 import { ownBooking } from './bookingMoves';
-import { bookingNotices } from './notices';
+import { bookingNotices } from './bookingNotices';
 
 export async function logOf(ctx: Context, actor: Actor, id: string, query: PageQuery) {
   await ownBooking(ctx, actor, id);

@@ -15,7 +15,7 @@ import {
 import { childSheet, sharedDetails } from '../../serializer/care/bookings';
 import { notify } from '../account/inbox';
 import { ownBooking } from './bookingMoves';
-import { bookingNotices } from './notices';
+import { bookingNotices } from './bookingNotices';
 
 export async function readCareSheet(ctx: Context, actor: Actor, id: string) {
   const { booking, side } = await ownBooking(ctx, actor, id);

@@ -9,7 +9,7 @@ import { insertMessage, pageMessages, setMessageCounts } from '../../repository/
 import { pulseAnswer } from '../../serializer/care/bookings';
 import { notify } from '../account/inbox';
 import { ownBooking } from './bookingMoves';
-import { bookingNotices } from './notices';
+import { bookingNotices } from './bookingNotices';
 
 export async function messagesOf(ctx: Context, actor: Actor, id: string, query: PageQuery) {
   await ownBooking(ctx, actor, id);

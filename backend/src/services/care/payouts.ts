@@ -22,7 +22,7 @@ import { post } from '../money/ledger';
 import { askProcessor, nextRetry } from '../money/processor';
 import { sweep } from '../sweep';
 import { owedTo } from './bookingMoney';
-import { caregiverNotice, payoutNotice } from './notices';
+import { caregiverNotice, payoutNotice } from './caregiverNotices';
 
 const BATCH = 50;
 const movePayout = mover(payouts, payoutMoves);

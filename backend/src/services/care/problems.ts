@@ -8,7 +8,7 @@ import { operatorIds } from '../../repository/account/users';
 import { insertProblem, problemsOf } from '../../repository/care/bookingDetails';
 import { notify } from '../account/inbox';
 import { moveBooking, ownBooking } from './bookingMoves';
-import { problemNotice } from './notices';
+import { problemNotice } from './bookingNotices';
 
 /** Commit these with `problemOpen`, which is what holds the earning. */
 export async function openProblem(

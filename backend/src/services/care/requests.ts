@@ -17,8 +17,8 @@ import { listingsOf } from '../../repository/care/search';
 import { snapshotAddress } from '../account/addresses';
 import { notify } from '../account/inbox';
 import { assertPaymentMethod } from '../money/processor';
+import { bookingNotices } from './bookingNotices';
 import { assertBookable, ownChildren } from './eligibility';
-import { bookingNotices } from './notices';
 
 type GroupInput = z.output<typeof groupInput>;
 

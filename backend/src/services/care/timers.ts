@@ -6,7 +6,7 @@ import { changeBooking, dueBookings } from '../../repository/care/bookings';
 import { notify } from '../account/inbox';
 import { sweep } from '../sweep';
 import { moveBooking } from './bookingMoves';
-import { bookingNotices } from './notices';
+import { bookingNotices } from './bookingNotices';
 import { openProblem } from './problems';
 
 const by = 'system';

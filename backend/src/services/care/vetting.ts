@@ -20,7 +20,8 @@ import { withdrawAnswers } from '../account/storedAnswers';
 import { eraseUploads } from '../account/uploads';
 import { moveCaregiver, readRecord } from './applications';
 import { moveBooking } from './bookingMoves';
-import { bookingNotices, caregiverNotice } from './notices';
+import { bookingNotices } from './bookingNotices';
+import { caregiverNotice } from './caregiverNotices';
 import { openProblem } from './problems';
 
 export const caregiverQueue = async (ctx: Context, query: z.output<typeof caregiverQueueQuery>) =>

@@ -4,6 +4,7 @@ import type { ComingUp } from '@dodam/domain/schemas/family/overview';
 import type { Actor } from '../../core/access';
 import type { Context } from '../../core/context';
 import { nearBookingsOf, openOrdersOf } from '../../repository/family/comingUp';
+import { pulseAnswer } from '../../serializer/care/bookings';
 
 // Wider than the time for a review, which the table of moves then judges exactly.
 const LOOK_BACK = 18 * DAY;
@@ -20,7 +21,7 @@ export async function myComingUp(ctx: Context, actor: Actor) {
         status,
         side,
         nickname,
-        unreadMessages: booking.messageCount - booking[`${side}Read`],
+        ...pulseAnswer(booking, side),
       };
     },
   );

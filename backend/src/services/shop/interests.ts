@@ -1,6 +1,6 @@
 import { found, invalidState } from '@dodam/domain/refusals/common';
 import { optionNeeded } from '@dodam/domain/refusals/shop';
-import { shownFamilies } from '@dodam/domain/rules/shop/catalog';
+import { shownFamilies } from '@dodam/domain/rules/account/neighborhoods';
 import { dealAllowance } from '@dodam/domain/rules/shop/checkout';
 import type { PageQuery } from '@dodam/domain/schemas/common';
 import type { Actor } from '../../core/access';

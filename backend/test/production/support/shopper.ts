@@ -1,29 +1,8 @@
 import { createClient } from '../../support/client';
+import { HOME, PRODUCT as PLAIN_PRODUCT, PROFILE } from '../../support/fixtures';
 
-export const HOME = {
-  recipient: '하루맘',
-  phone: '010-1234-5678',
-  line1: '예시로 12',
-  line2: '302호',
-  postcode: '04021',
-};
-export const PROFILE = {
-  nickname: '하루맘',
-  stage: 'toddler',
-  neighborhoodId: '1144069000',
-  acceptTerms: true,
-};
-export const PRODUCT = {
-  title: '젖병 "세트", (2개) \\ 🍼',
-  description: 'One\nTwo',
-  images: [],
-  category: 'feeding',
-  price: 25_000,
-  stock: 20,
-  curated: true,
-  active: true,
-  options: [],
-};
+/** With the characters that a backup or a log could spoil. */
+export const PRODUCT = { ...PLAIN_PRODUCT, title: '젖병 "세트", (2개) \\ 🍼', description: 'One\nTwo' };
 
 export async function overHttp(base: string, { method, url, payload, headers }) {
   const json = payload !== undefined && !(payload instanceof FormData);

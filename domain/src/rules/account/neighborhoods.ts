@@ -24,3 +24,9 @@ export function nearestCentres<Centre extends Point>(centres: readonly Centre[],
 }
 
 export const nextNeighborhoodChange = (changedAt: Instant): Date => plus(changedAt, 30 * DAY);
+
+/** With fewer, a neighbor could guess which families they are. */
+const MIN_FAMILIES_SHOWN = 5;
+
+export const shownFamilies = (families: number): number | null =>
+  families >= MIN_FAMILIES_SHOWN ? families : null;

@@ -3,9 +3,10 @@ export const MAX_PICTURE_PIXELS = 50_000_000;
 
 /** Pictures are served in these widths: `?w=` picks one, and the largest is the default. */
 export const PICTURE_WIDTHS = [160, 400, 800, 1600] as const;
+export const FULL_WIDTH = Math.max(...PICTURE_WIDTHS);
 
 export const pictureWidthFor = (pixels: number): number =>
-  PICTURE_WIDTHS.find((width) => width >= pixels) ?? Math.max(...PICTURE_WIDTHS);
+  PICTURE_WIDTHS.find((width) => width >= pixels) ?? FULL_WIDTH;
 
 interface PurposeRule {
   /** A document may also be a PDF. */

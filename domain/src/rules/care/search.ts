@@ -6,12 +6,6 @@ import { spanMinutes, spanOf, type DateSpan, type Span } from './spans';
 export const caregiverSorts = ['best', 'rating', 'price'] as const;
 export type CaregiverSort = (typeof caregiverSorts)[number];
 
-/** Below this, a count of families could point to one of them. */
-const MIN_REBOOKED_SHOWN = 5;
-
-export const shownRebooked = (families: number): number | null =>
-  families >= MIN_REBOOKED_SHOWN ? families : null;
-
 interface Ranked {
   hourlyRate: number;
   ratingAvg: number;

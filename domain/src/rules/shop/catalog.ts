@@ -46,11 +46,5 @@ export function searchWordings(words: string): string[] {
 export const ratingAverage = (sum: number, count: number): number =>
   count === 0 ? 0 : Math.round((sum * 10) / count) / 10;
 
-// With fewer, a neighbor could guess who bought what.
-const MIN_NEARBY_FAMILIES = 5;
-
 /** Counting stops here, so this figure means "this many or more". */
 export const MAX_NEARBY_FAMILIES = 100;
-
-export const shownFamilies = (families: number): number | null =>
-  families >= MIN_NEARBY_FAMILIES ? families : null;

@@ -5,6 +5,7 @@ import type { Booking } from '@dodam/domain/schemas/care/bookings';
 import { useState } from 'react';
 import { careTimeOf, spanOfTime, type CareTime, type CareWish } from '@/libs/utils/careTime';
 import { useApiQuery, usePagedQuery } from '../useApi';
+import { toggled } from '@/libs/utils/toggled';
 import { useChildChoice } from './useChildChoice';
 
 export interface CareFilters {
@@ -56,9 +57,6 @@ export function useCareSearch(instead?: Booking) {
       setPicked(picked && []);
     },
     togglePicking: () => setPicked(picked ? undefined : []),
-    togglePicked: (id: string) =>
-      setPicked((ids = []) =>
-        ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id].slice(0, MAX_ASKED_AT_ONCE),
-      ),
+    togglePicked: (id: string) => setPicked((ids = []) => toggled(ids, id).slice(0, MAX_ASKED_AT_ONCE)),
   };
 }

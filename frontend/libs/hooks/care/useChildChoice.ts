@@ -1,6 +1,7 @@
 import { isUnborn } from '@dodam/domain/rules/account/children';
 import { useState } from 'react';
 import { useChildren, useSaveChild, type ChildValues } from '../account/useChildren';
+import { toggled } from '@/libs/utils/toggled';
 
 export type ChildChoice = ReturnType<typeof useChildChoice>;
 
@@ -17,7 +18,7 @@ export function useChildChoice(initialIds?: string[]) {
     all,
     chosen,
     ids,
-    toggle: (id: string) => setPicked(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]),
+    toggle: (id: string) => setPicked(toggled(ids, id)),
     add: async (values: ChildValues) => setPicked([...ids, (await save(values)).id]),
   };
 }

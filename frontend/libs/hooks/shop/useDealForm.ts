@@ -4,11 +4,9 @@ import type { Deal } from '@dodam/domain/schemas/shop/products';
 import { z } from 'zod';
 import { useApiForm } from '@/libs/hooks/useApiForm';
 import { useHasPassed, useNow } from '@/libs/hooks/useClock';
-import { useLeaveGuard } from '@/libs/hooks/useLeaveGuard';
-import { useScreenState } from '@/libs/hooks/useScreenState';
+import { useLeaveAfterSave } from '@/libs/hooks/useLeaveGuard';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
 import { confirm } from '@/libs/stores/dialog';
-import { toast } from '@/libs/utils/toast';
 import { useDealEdits } from './useCatalogEditing';
 
 const schema = dealInput.omit({ productId: true });
@@ -16,7 +14,6 @@ export type DealValues = z.input<typeof schema>;
 
 export function useDealForm(productId: string, deal: Deal | undefined) {
   const { deals: t } = useShopOperatorText();
-  const { goBack } = useScreenState();
   const edits = useDealEdits();
   const started = useHasPassed(deal?.startsAt);
   const minute = useNow(MINUTE);
@@ -26,13 +23,7 @@ export function useDealForm(productId: string, deal: Deal | undefined) {
     endsAt: new Date(minute + DAY).toISOString(),
   };
   const form = useApiForm(schema, deal ?? fresh);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
-
-  function leave() {
-    allowLeaving();
-    toast(t.saved);
-    goBack?.();
-  }
+  const leave = useLeaveAfterSave(form.formState.isDirty);
 
   return {
     control: form.control,
@@ -41,12 +32,12 @@ export function useDealForm(productId: string, deal: Deal | undefined) {
       await (deal
         ? edits.change({ params: { id: deal.id }, body })
         : edits.create({ body: { ...body, productId } }));
-      leave();
+      leave(t.saved);
     }),
     async end(id: string) {
       if (!(await confirm({ title: t.end, message: t.endCost, action: t.end, danger: true }))) return;
       await edits.end({ params: { id } });
-      leave();
+      leave(t.saved);
     },
   };
 }

@@ -3,11 +3,9 @@ import { productChange, productInput } from '@dodam/domain/schemas/shop/editing'
 import type { Product } from '@dodam/domain/schemas/shop/products';
 import { z } from 'zod';
 import { useApiForm } from '@/libs/hooks/useApiForm';
-import { useLeaveGuard } from '@/libs/hooks/useLeaveGuard';
-import { useScreenState } from '@/libs/hooks/useScreenState';
+import { useLeaveAfterSave } from '@/libs/hooks/useLeaveGuard';
 import { useUploads } from '@/libs/hooks/useUploads';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
-import { toast } from '@/libs/utils/toast';
 import { useProductEdits } from './useCatalogEditing';
 
 const { stock, options: newOptions } = productInput.shape;
@@ -60,19 +58,12 @@ function bodyOf(values: ProductValues, images: string[]) {
 
 export function useProductForm(product: Product | undefined) {
   const { products: t } = useShopOperatorText();
-  const { goBack } = useScreenState();
   const edits = useProductEdits();
   const form = useApiForm(schema, valuesOf(product));
   const pictures = useUploads({ purpose: 'product', max: MAX_PRODUCT_IMAGES, initial: product?.images });
-  const allowLeaving = useLeaveGuard(
+  const leave = useLeaveAfterSave(
     form.formState.isDirty || pictures.urls.join() !== (product?.images ?? []).join(),
   );
-
-  function leave() {
-    allowLeaving();
-    toast(t.saved);
-    goBack?.();
-  }
 
   return {
     control: form.control,
@@ -81,11 +72,11 @@ export function useProductForm(product: Product | undefined) {
     save: form.submit(async (values) => {
       const body = bodyOf(values, pictures.urls);
       await (product ? edits.change({ params: { id: product.id }, body }) : edits.create({ body }));
-      leave();
+      leave(t.saved);
     }),
     async recall(id: string, notice: string) {
       await edits.recall({ params: { id }, body: { notice } });
-      leave();
+      leave(t.saved);
     },
   };
 }

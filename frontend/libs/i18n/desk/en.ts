@@ -1,3 +1,4 @@
+import { FORMER_MEMBER } from '@dodam/domain/rules/account/members';
 import { groupDigits } from '@dodam/domain/rules/won';
 import { counted } from '../plural';
 
@@ -67,7 +68,7 @@ export const en = {
     count: (count: number) => counted(count, 'report'),
     hidden: 'Hidden',
     deleted: 'Its author has deleted it.',
-    formerMember: 'Former member',
+    formerMember: FORMER_MEMBER.en,
     remove: 'Remove',
     removeQuestion: {
       title: 'Remove this for good?',

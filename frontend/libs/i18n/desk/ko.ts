@@ -1,3 +1,4 @@
+import { FORMER_MEMBER } from '@dodam/domain/rules/account/members';
 import { groupDigits } from '@dodam/domain/rules/won';
 import type { en } from './en';
 
@@ -60,7 +61,7 @@ export const ko: typeof en = {
     count: (count) => `신고 ${count}건`,
     hidden: '숨김',
     deleted: '작성자가 삭제했어요.',
-    formerMember: '탈퇴한 회원',
+    formerMember: FORMER_MEMBER.ko,
     remove: '삭제',
     removeQuestion: {
       title: '완전히 삭제할까요?',

@@ -1,24 +1,19 @@
 import { caregiverChanges } from '@dodam/domain/schemas/care/applications';
 import { useWatch } from 'react-hook-form';
-import { toast } from '@/libs/utils/toast';
 import { useApiForm } from '../../useApiForm';
-import { useLeaveGuard } from '../../useLeaveGuard';
-import { useScreenState } from '../../useScreenState';
+import { useLeaveAfterSave } from '../../useLeaveGuard';
 import { useChangeCaregiver, type CaregiverChanges } from './useMyCaregiver';
 
 /** A screen's form over some of the profile's fields. It asks before dropping a change, and leaves after a save. */
 export function useProfileEditor(fields: CaregiverChanges, savedNote: string) {
   const change = useChangeCaregiver();
-  const { goBack } = useScreenState();
   const form = useApiForm(caregiverChanges, fields);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const leave = useLeaveAfterSave(form.formState.isDirty);
   const [slots = [], daysOff = []] = useWatch({ control: form.control, name: ['slots', 'daysOff'] });
 
   const save = form.submit(async (values) => {
     await change(values);
-    toast(savedNote);
-    allowLeaving();
-    goBack?.();
+    leave(savedNote);
   });
 
   return { form, slots, daysOff, save };

@@ -1,3 +1,4 @@
+import { FORMER_MEMBER } from '@dodam/domain/rules/account/members';
 import { counted } from '../../plural';
 
 export const en = {
@@ -118,7 +119,7 @@ export const en = {
     title: 'Reviews',
     none: 'No reviews yet',
     noneHint: 'Only families who received this product can review it.',
-    formerMember: 'Former member',
+    formerMember: FORMER_MEMBER.en,
     hidden: 'Hidden: only you can see this',
     write: 'Write a review',
     edit: 'Edit my review',

@@ -1,3 +1,4 @@
+import { FORMER_MEMBER } from '@dodam/domain/rules/account/members';
 import type { en } from './en';
 
 export const ko: typeof en = {
@@ -116,7 +117,7 @@ export const ko: typeof en = {
     title: '후기',
     none: '아직 후기가 없어요',
     noneHint: '상품을 받은 가족만 후기를 쓸 수 있어요.',
-    formerMember: '탈퇴한 회원',
+    formerMember: FORMER_MEMBER.ko,
     hidden: '숨김 처리되어 나만 볼 수 있어요',
     write: '후기 쓰기',
     edit: '내 후기 수정',
