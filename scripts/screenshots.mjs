@@ -1,0 +1,5 @@
+import { buildWeb, install, run } from './setup.mjs';
+
+install();
+buildWeb();
+run('npx', ['tsx', 'e2e/screenshots.ts']);
