@@ -50,10 +50,10 @@ export function loggable(error: unknown): Record<string, unknown> {
 const MAX_RUNS = 8;
 
 /** Runs `work` again when it loses a race, so that it decides on fresh rows. */
-export async function retryRaces<Result>(work: () => Promise<Result>): Promise<Result> {
+export async function retryRaces<Result>(work: (run: number) => Promise<Result>): Promise<Result> {
   for (let run = 1; ; run++) {
     try {
-      return await work();
+      return await work(run);
     } catch (error) {
       if (run === MAX_RUNS || !isLostRace(error)) throw error;
     }

@@ -4,6 +4,7 @@ import type { Language } from '@dodam/domain/rules/language';
 import { z } from 'zod';
 import type { Actor } from '../core/access';
 import type { Context } from '../core/context';
+import type { Decision } from '../core/database/writes';
 
 /** An answer that is ready to send, such as a file or a cached page. */
 export class Reply {
@@ -67,7 +68,9 @@ interface RouteOptions<Input = never> {
 
 export interface Route extends RouteOptions {
   endpoint: Endpoint;
-  handle(call: never): Promise<Reply>;
+  /** The service only reads, and leaves its writes to be committed with the idempotency key. */
+  decides?: true;
+  handle(call: never): Promise<Decision<Reply>>;
 }
 
 // A service with nothing to say answers `{ ok: true }`.
@@ -86,9 +89,23 @@ export function route<E extends Endpoint>(
     endpoint,
     async handle(call: Call<E>) {
       const result: unknown = await serve(call);
-      return result instanceof Reply
-        ? result
-        : reply(endpoint, (result ?? { ok: true }) as Parsed<E, 'answer'>);
+      if (result instanceof Reply) return { answer: result };
+      return { answer: reply(endpoint, (result ?? { ok: true }) as Parsed<E, 'answer'>) };
+    },
+  };
+}
+
+/** For hot paths: the whole call, with its idempotency key, is one statement and needs no transaction. */
+export function decidingRoute<E extends Endpoint>(
+  endpoint: E,
+  decide: (call: Call<E>) => Promise<Decision<Parsed<E, 'answer'>>>,
+): Route {
+  return {
+    endpoint,
+    decides: true,
+    async handle(call: Call<E>) {
+      const { answer, writes } = await decide(call);
+      return { answer: reply(endpoint, answer), writes };
     },
   };
 }

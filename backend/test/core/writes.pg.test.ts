@@ -41,6 +41,16 @@ test('reads that share a round trip get their own answers, whichever of them fai
   expect(answers).toEqual(texts.map((text, n) => text === 'no number' || [{ n }]));
 });
 
+test('calls that share a sign-in check are each taken for their own sender', async () => {
+  const people = await atOnce(8, () => app.member());
+  const ids = await Promise.all(people.map(async (person) => (await person.ok.get('/me')).id));
+  expect(new Set(ids).size).toBe(8);
+  await people[3].ok.post('/auth/sign-out');
+  const answers = await Promise.all([...people, ...people].map((person) => person.get('/me')));
+  const expected = ids.map((id, place) => (place === 3 ? 401 : id));
+  expect(answers.map(({ status, body }) => body.id ?? status)).toEqual([...expected, ...expected]);
+});
+
 test('a refused statement leaves its connection open', async () => {
   const refusal = app.db.driver.query(`select ('pid ' || pg_backend_pid())::int`);
   const pid = await refusal.catch((error) => /pid (\d+)/.exec(error.message)![1]);

@@ -56,6 +56,27 @@ describe('at once', () => {
     expect([new Set([...ids, await place()]).size, await shop.stockOf(product)]).toEqual([1, 19]);
   });
 
+  test('one key adds to the cart once, and keeps its first answer when the call would now end otherwise', async () => {
+    const [product, buyer] = [await shop.product({ stock: 1 }), await app.member()];
+    const send = (key: string, path: string, body) => buyer.post(path, body, { 'idempotency-key': key });
+    const carts = await times(10, () => send('add', '/cart/items', line(product)));
+    expect(carts.map(({ body }) => body)).toEqual(Array(10).fill(await buyer.ok.get('/cart')));
+    expect(carts[0].body.lines).toMatchObject([{ qty: 1 }]);
+    expect(codeOf(await send('add', '/cart/items', line(product, 2)))).toBe('idempotency_key_reused');
+
+    const body = { addressId: buyer.addressId, expectedTotal: 28_000 };
+    const rival = await app.member();
+    const held = (await shop.order(rival, [line(product)])).body;
+    expect(codeOf(await send('early', '/orders', body))).toBe('out_of_stock');
+    await rival.ok.post(`/orders/${held.id}/cancel`);
+    expect(codeOf(await send('early', '/orders', body))).toBe('out_of_stock');
+    expect(await shop.stockOf(product)).toBe(1);
+
+    const placed = (await send('order', '/orders', body)).body;
+    await buyer.ok.post(`/orders/${placed.id}/pay`, APPROVE);
+    expect((await send('order', '/orders', body)).body).toEqual(placed);
+  });
+
   test("one person races their own checkouts against a deal's limit", async () => {
     const [product, buyer] = [await shop.product(), await app.member()];
     await shop.dealOn(product, { perUserLimit: 3 });

@@ -22,6 +22,12 @@ export interface Write {
 /** Lists nest, and an empty place is skipped, so that callers can write `condition && write`. */
 export type Writes = Write | false | null | undefined | readonly Writes[];
 
+/** An answer with the writes that make it true, which whoever asked for it commits. */
+export interface Decision<Answer> {
+  answer: Answer;
+  writes?: Writes;
+}
+
 export const dialect = new PgDialect({ casing: 'snake_case' });
 
 type Fields = Record<string, unknown>;

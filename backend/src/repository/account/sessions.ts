@@ -1,12 +1,15 @@
-import { and, eq, gt, inArray, lte, or, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { and, eq, gt, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Actor } from '../../core/access';
 import { firstRow, prepared, type Db } from '../../core/database/db';
 import { asWrite, insertRows } from '../../core/database/writes';
 import { devices, sessions } from '../../models/account/sessions';
 import { users } from '../../models/account/users';
 
-const actorQuery = prepared((db) =>
-  db
+const actorLoader = prepared((db) => {
+  // Inside a subquery the list's length is hidden from the planner, which then keeps one plan for every length.
+  const wanted = sql`${sessions.id} = any((select ${sql.placeholder('sessionIds')}::uuid[])::uuid[])`;
+  const query = db
     .select({
       id: users.id,
       sessionId: sessions.id,
@@ -18,12 +21,19 @@ const actorQuery = prepared((db) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, sql.placeholder('sessionId')), sql`${users.deletedAt} is null`))
-    .prepare('actor'),
-);
+    .where(and(wanted, isNull(users.deletedAt)))
+    .prepare('actors');
 
+  async function load(sessionIds: readonly string[]) {
+    const actors = new Map((await query.execute({ sessionIds })).map((actor) => [actor.sessionId, actor]));
+    return sessionIds.map((id) => actors.get(id));
+  }
+  return new DataLoader(load, { cache: false, batchScheduleFn: setImmediate });
+});
+
+/** The calls that arrive in one turn of the event loop share a query, so this is not for use in a transaction. */
 export const findActor = (db: Db, sessionId: string): Promise<Actor | undefined> =>
-  firstRow(actorQuery(db).execute({ sessionId }));
+  actorLoader(db).load(sessionId);
 
 export const insertSession = (row: typeof sessions.$inferInsert) => insertRows(sessions, [row]);
 

@@ -1,7 +1,7 @@
 import type { Allergen } from '@dodam/domain/rules/account/allergens';
 import { and, eq, sql } from 'drizzle-orm';
 import { onlyRow, prepared, type Db } from '../../core/database/db';
-import { asWrite, writeTemplate } from '../../core/database/writes';
+import { asWrite, insertRows, writeTemplate } from '../../core/database/writes';
 import { users } from '../../models/account/users';
 import { cartItems } from '../../models/shop/orders';
 import { boughtUnderDeal } from './orders';
@@ -82,24 +82,14 @@ export async function readShopper(db: Db, userId: string, variantIds: string[], 
 }
 export type Shopper = Awaited<ReturnType<typeof readShopper>>;
 
-const addQuery = prepared((db) =>
-  db
-    .insert(cartItems)
-    .values({
-      id: sql.placeholder('id'),
-      userId,
-      variantId: sql.placeholder('variantId'),
-      qty: sql.placeholder('qty'),
-    })
-    .onConflictDoUpdate({
-      target: [cartItems.userId, cartItems.variantId],
-      set: { qty: sql`cart_items.qty + excluded.qty` },
-    })
-    .returning({ id: cartItems.id, qty: cartItems.qty })
-    .prepare('add_to_cart'),
+export const insertItem = (row: typeof cartItems.$inferInsert) => insertRows(cartItems, [row]);
+
+const raiseUnits = writeTemplate<{ userId: string; id: string; qty: number }>(
+  sql`update cart_items set qty = qty + ${sql.placeholder('qty')} where user_id = ${userId} and id = ${sql.placeholder('id')}`,
 );
 
-export const addUnits = (db: Db, row: typeof cartItems.$inferInsert) => onlyRow(addQuery(db).execute(row));
+/** By a difference, so that two taps at once both count. */
+export const addUnits = (userId: string, id: string, qty: number) => raiseUnits({ userId, id, qty }, 1);
 
 const ownItem = (userId: string, id: string) => and(eq(cartItems.userId, userId), eq(cartItems.id, id));
 

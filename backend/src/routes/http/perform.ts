@@ -4,7 +4,7 @@ import { invalidInput, Refusal } from '@dodam/domain/refusals/common';
 import type { Actor } from '../../core/access';
 import { retryRaces } from '../../core/errors';
 import { recallAnswer, rememberAnswer, type KeyedCall } from '../../services/account/idempotency';
-import { logOperator } from '../../services/account/operatorLog';
+import { operatorLine } from '../../services/account/operatorLog';
 import { Reply, type Call, type Route } from '../route';
 import { problemReply } from './problems';
 
@@ -40,28 +40,32 @@ export function perform(route: Route, call: AnyCall, key: unknown): Promise<Repl
   const once = keyed(route.endpoint, call, key);
   const changes = method !== 'GET' && !route.isPreview?.(call as never);
   const operator = access === 'admin' && changes ? actor : undefined;
-  if (!once && !operator) return retryRaces(() => route.handle(call as never));
+  const wrapped = (once ?? operator) && !route.resumable && !route.decides;
 
-  async function remembered(answer: Reply): Promise<Reply> {
-    if (once && isFinal(answer.status))
-      await rememberAnswer(ctx, once, { status: answer.status, body: answer.body.toString() });
+  const receipt = ({ status, body }: Reply) =>
+    once && isFinal(status) && rememberAnswer(ctx, once, { status, body: body.toString() });
+
+  async function act(): Promise<Reply> {
+    const { answer, writes } = await route.handle(call as never);
+    await ctx.db.commit(
+      receipt(answer),
+      operator && operatorLine(ctx, operator, `${method} ${path}`, Object.values(call.params)[0]),
+      writes,
+    );
     return answer;
   }
 
-  async function act(): Promise<Reply> {
-    const answer = await route.handle(call as never);
-    if (operator) await logOperator(ctx, operator, `${method} ${path}`, Object.values(call.params)[0]);
-    return remembered(answer);
-  }
-
-  return retryRaces(async () => {
-    const first = once && (await recallAnswer(ctx, once));
+  return retryRaces(async (run) => {
+    // Deciding changes nothing, so a used key can be left to show itself by losing the commit.
+    const first = once && (run > 1 || !route.decides) && (await recallAnswer(ctx, once));
     if (first) return new Reply(first.status, first.body);
     try {
-      return await (route.resumable ? act() : ctx.db.transaction(act));
+      return await (wrapped ? ctx.db.transaction(act) : act());
     } catch (error) {
-      if (error instanceof Refusal) return remembered(problemReply(error, call.language));
-      throw error;
+      if (!once || !(error instanceof Refusal)) throw error;
+      const answer = problemReply(error, call.language);
+      await ctx.db.commit(receipt(answer));
+      return answer;
     }
   });
 }

@@ -6,12 +6,12 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import helmet from 'helmet';
 import type { Context } from '../../core/context';
 import { isLostRace, loggable } from '../../core/errors';
 import type { Settings } from '../../core/settings';
 import type { Route } from '../route';
 import { createGate } from './gate';
+import { addHeaders } from './headers';
 import { compileValidator } from './input';
 import { acceptJson } from './json';
 import { languageOf } from './language';
@@ -52,31 +52,6 @@ export const createServer = (settings: Settings): FastifyInstance =>
     frameworkErrors: (error, request, response) =>
       void request.server.refuseUnrouted(request, error).catch((first) => refuse(first, request, response)),
   });
-
-function addHeaders(server: FastifyInstance, { clock, settings }: Context): void {
-  // Built once. Fastify's own helmet plugin builds it twice for every call.
-  const secure = helmet({
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    strictTransportSecurity: !settings.demo,
-  });
-  server.addHook('onRequest', (request, response, done) => secure(request.raw, response.raw, () => done()));
-
-  let stopping = false;
-  server.addHook('preClose', async () => void (stopping = true));
-  server.addHook('onSend', (request, response, payload, done) => {
-    const now = clock.now();
-    response.header(SERVER_TIME_HEADER, now.toISOString()).header(REQUEST_ID_HEADER, request.id);
-    // Node writes the machine's time, which a moved clock has left behind.
-    if (settings.demo) response.header('date', now.toUTCString());
-    // Or the stop would wait for the caller to drop a kept-alive connection.
-    if (stopping) response.header('connection', 'close');
-    done(null, payload);
-  });
-}
 
 export async function mountRoutes(server: FastifyInstance, ctx: Context, routes: Route[]): Promise<void> {
   const { settings } = ctx;

@@ -6,18 +6,19 @@ import { cancelMine, receiveMine } from '../../services/shop/fulfilment';
 import { myOrder, myOrders } from '../../services/shop/orders';
 import { pay } from '../../services/shop/payment';
 import { requestReturn, takeBackReturn } from '../../services/shop/returns';
-import { reply, route } from '../route';
+import { decidingRoute, reply, route } from '../route';
 
 export const buyingRoutes = [
   route(cart.getCart, ({ ctx, actor }) => myCart(ctx, actor)),
-  route(cart.addCartItem, ({ ctx, actor, body }) => addToCart(ctx, actor, body)),
-  route(cart.setCartQty, ({ ctx, actor, params, body }) => changeCartLine(ctx, actor, params.id, body.qty)),
-  route(cart.removeCartItem, ({ ctx, actor, params }) => changeCartLine(ctx, actor, params.id, 0)),
-  route(cart.buyAgain, ({ ctx, actor, params }) => refillCart(ctx, actor, params.id)),
+  decidingRoute(cart.addCartItem, ({ ctx, actor, body }) => addToCart(ctx, actor, body)),
+  decidingRoute(cart.setCartQty, ({ ctx, actor, params, body }) =>
+    changeCartLine(ctx, actor, params.id, body.qty),
+  ),
+  decidingRoute(cart.removeCartItem, ({ ctx, actor, params }) => changeCartLine(ctx, actor, params.id, 0)),
+  decidingRoute(cart.buyAgain, ({ ctx, actor, params }) => refillCart(ctx, actor, params.id)),
 
   route(api.quoteOrder, ({ ctx, actor, body }) => quoteFor(ctx, actor, body)),
-  // A repeat reuses the order, so no transaction need hold the stock's lock while the key is stored.
-  route(api.placeOrder, ({ ctx, actor, body }) => checkOut(ctx, actor, body), { resumable: true }),
+  decidingRoute(api.placeOrder, ({ ctx, actor, body }) => checkOut(ctx, actor, body)),
   route(
     api.payOrder,
     async ({ ctx, actor, params, body }) => {

@@ -11,12 +11,13 @@ const cachedRoute = <E extends Endpoint & { access: 'guest' }>(
   read: (call: Call<E>) => Promise<Parsed<E, 'answer'>>,
 ): Route => ({
   endpoint,
-  handle: (call: Call<E>) =>
-    fromCatalogCache(
+  handle: async (call: Call<E>) => ({
+    answer: await fromCatalogCache(
       call.ctx,
       JSON.stringify([endpoint.path, call.params, call.query]),
       async () => new KeptReply(reply(endpoint, await read(call))),
     ),
+  }),
 });
 
 export const catalogRoutes = [

@@ -55,12 +55,14 @@ async function buy(
   const lines = goods.map((item) => ({ productId: item.productId, optionId: item.optionId, qty: qty(item) }));
   const then = at(ctx, moment);
   const { total: expectedTotal } = await quoteFor(then, family, { lines });
-  const { id, number } = await checkOut(then, family, {
+  const { answer, writes } = await checkOut(then, family, {
     lines,
     expectedTotal,
     addressId: family.addressId,
     note: '',
   });
+  await ctx.db.commit(writes);
+  const { id, number } = answer;
   await pay(then, family, id, 'test_approve');
   const [shippedAt, deliveredAt] = [plus(moment, 14 * HOUR), plus(moment, 41 * HOUR)];
   const parcel = { carrier: '도담택배', trackingNumber: `0000-${number.slice(-8, -4)}-${number.slice(-4)}` };

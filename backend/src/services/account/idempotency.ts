@@ -31,12 +31,12 @@ export async function recallAnswer(ctx: Context, call: KeyedCall): Promise<Store
 
 /** Loses a race if the same call has just been answered, and the next run then recalls that answer. */
 export const rememberAnswer = (ctx: Context, call: KeyedCall, { status, body }: StoredAnswer) =>
-  ctx.db.commit(
-    insertKey({
-      ...call,
-      sealedAnswer: ctx.cipher.seal({ status, body }),
-      expiresAt: plus(ctx.clock.now(), DAY),
-    }),
-  );
+  insertKey({
+    userId: call.userId,
+    key: call.key,
+    fingerprint: call.fingerprint,
+    sealedAnswer: ctx.cipher.seal({ status, body }),
+    expiresAt: plus(ctx.clock.now(), DAY),
+  });
 
 export const purgeKeys = (ctx: Context) => deleteExpiredKeys(ctx.db, ctx.clock.now());

@@ -4,10 +4,12 @@ import { MAX_CART_LINES, MAX_QTY } from '@dodam/domain/rules/shop/checkout';
 import type { Choice } from '@dodam/domain/schemas/shop/cart';
 import type { Actor } from '../../core/access';
 import type { Context } from '../../core/context';
+import type { Writes } from '../../core/database/writes';
 import { newId } from '../../core/ids';
 import {
   addUnits,
   deleteItem,
+  insertItem,
   readShopper,
   setUnits,
   type Offer,
@@ -38,8 +40,14 @@ const cartHasRoom = ({ offers }: Shopper, offer: Offer) =>
 
 const roomOnLine = (offer: Offer) => MAX_QTY - (offer.cartItem?.qty ?? 0);
 
-async function putInCart(ctx: Context, actor: Actor, offer: Offer, qty: number): Promise<void> {
-  offer.cartItem = await addUnits(ctx.db, { id: newId(), userId: actor.id, variantId: offer.variantId, qty });
+/** Gives the write, and shows its effect in `offer`. */
+function putInCart(actor: Actor, offer: Offer, qty: number): Writes {
+  const before = offer.cartItem;
+  const id = before?.id ?? newId();
+  offer.cartItem = { id, qty: (before?.qty ?? 0) + qty };
+  return before
+    ? addUnits(actor.id, id, qty)
+    : insertItem({ id, userId: actor.id, variantId: offer.variantId, qty });
 }
 
 export const myCart = async (ctx: Context, actor: Actor) =>
@@ -53,35 +61,35 @@ export async function addToCart(ctx: Context, actor: Actor, choice: Choice) {
   if (offer.removed) throw optionNeeded();
   if (choice.qty > roomOnLine(offer)) throw tooManyUnits(MAX_QTY);
   if (!cartHasRoom(shopper, offer)) throw cartFull(MAX_CART_LINES);
-  await putInCart(ctx, actor, offer, choice.qty);
-  return cartAnswer(shopper, ctx.clock.now());
+  const writes = putInCart(actor, offer, choice.qty);
+  return { answer: cartAnswer(shopper, ctx.clock.now()), writes };
 }
 
 /** A quantity of 0 removes the line. */
 export async function changeCartLine(ctx: Context, actor: Actor, id: string, qty: number) {
   const shopper = await shopperFor(ctx, actor);
   const offer = found(shopper.offers.find(({ cartItem }) => cartItem?.id === id));
-  await ctx.db.commit(qty > 0 ? setUnits(ctx.db, actor.id, id, qty) : deleteItem(ctx.db, actor.id, id));
+  const writes = qty > 0 ? setUnits(ctx.db, actor.id, id, qty) : deleteItem(ctx.db, actor.id, id);
   offer.cartItem = qty > 0 ? { id, qty } : null;
-  return cartAnswer(shopper, ctx.clock.now());
+  return { answer: cartAnswer(shopper, ctx.clock.now()), writes };
 }
 
-export const refillCart = (ctx: Context, actor: Actor, orderId: string) =>
-  ctx.db.transaction(async () => {
-    const { lines } = await ownOrder(ctx, actor, orderId);
-    const shopper = await readShopper(
-      ctx.db,
-      actor.id,
-      lines.map((line) => line.variantId),
-      ctx.clock.now(),
-    );
-    let skipped = 0;
-    for (const line of lines) {
-      const offer = found(shopper.offers.find(({ variantId }) => variantId === line.variantId));
-      const qty = Math.min(line.qty, roomOnLine(offer));
-      if (!offer.active || offer.removed) skipped++;
-      else if (!cartHasRoom(shopper, offer)) throw cartFull(MAX_CART_LINES);
-      else if (qty > 0) await putInCart(ctx, actor, offer, qty);
-    }
-    return { ...cartAnswer(shopper, ctx.clock.now()), skipped };
-  });
+export async function refillCart(ctx: Context, actor: Actor, orderId: string) {
+  const { lines } = await ownOrder(ctx, actor, orderId);
+  const shopper = await readShopper(
+    ctx.db,
+    actor.id,
+    lines.map((line) => line.variantId),
+    ctx.clock.now(),
+  );
+  const writes: Writes[] = [];
+  let skipped = 0;
+  for (const line of lines) {
+    const offer = found(shopper.offers.find(({ variantId }) => variantId === line.variantId));
+    const qty = Math.min(line.qty, roomOnLine(offer));
+    if (!offer.active || offer.removed) skipped++;
+    else if (!cartHasRoom(shopper, offer)) throw cartFull(MAX_CART_LINES);
+    else if (qty > 0) writes.push(putInCart(actor, offer, qty));
+  }
+  return { answer: { ...cartAnswer(shopper, ctx.clock.now()), skipped }, writes };
+}

@@ -9,6 +9,7 @@ import type { Selection } from '@dodam/domain/schemas/shop/cart';
 import type { OrderInput } from '@dodam/domain/schemas/shop/orders';
 import type { Actor } from '../../core/access';
 import type { Context } from '../../core/context';
+import type { Decision } from '../../core/database/writes';
 import { extend } from '../../core/extend';
 import { newId } from '../../core/ids';
 import type { OrderRow } from '../../models/shop/orders';
@@ -95,11 +96,10 @@ function newOrder(actor: Actor, turn: number, lines: PricedLine[], delivery: Del
   };
 }
 
-async function reuse(ctx: Context, order: FullOrder, delivery: Delivery): Promise<FullOrder> {
-  if (isDeepStrictEqual(order, { ...order, ...delivery })) return order;
+function reuse(order: FullOrder, delivery: Delivery) {
+  if (isDeepStrictEqual(order, { ...order, ...delivery })) return { answer: orderAnswer(order) };
   const { row, writes } = amendOrder(order, delivery);
-  await ctx.db.commit(writes);
-  return row;
+  return { answer: orderAnswer(row), writes };
 }
 
 function giveUp(ctx: Context, row: FullOrder, now: Date) {
@@ -113,7 +113,7 @@ export async function checkOut(
   ctx: Context,
   actor: Actor,
   input: OrderInput,
-): Promise<ReturnType<typeof orderAnswer>> {
+): Promise<Decision<ReturnType<typeof orderAnswer>>> {
   const [addressSnapshot, shopper] = await Promise.all([
     snapshotAddress(ctx, actor, input.addressId),
     shopperFor(ctx, actor, input.lines),
@@ -127,16 +127,16 @@ export async function checkOut(
   if (earlier && earlier.status !== 'pending_payment') return checkOut(ctx, actor, input);
   if (earlier && isHeldAlready(shopper, lines, now)) {
     assertReuse(lines, earlier.total, input.expectedTotal);
-    return orderAnswer(await reuse(ctx, earlier, delivery));
+    return reuse(earlier, delivery);
   }
 
   assertNewOrder(lines, input.expectedTotal);
   const order = newOrder(actor, shopper.lastTurn + 1, lines, delivery, now);
-  await ctx.db.commit(
+  const writes = [
     earlier && giveUp(ctx, earlier, now).writes,
     insertOrder(order),
     insertTimeline(order.timeline),
     moveStock([...(earlier ? movementsOf(earlier, -1) : []), ...movementsOf(order, 1)]),
-  );
-  return orderAnswer(order);
+  ];
+  return { answer: orderAnswer(order), writes };
 }
