@@ -31,7 +31,6 @@ const actions: Record<string, string> = {
   'POST /admin/members/{userId}/reinstate': 'Reinstated a member',
   'view id_document': 'Viewed an ID',
   'view certificate': 'Viewed a certificate',
-  'view care_log': 'Viewed a care log photo',
   'view caregiver_record': 'Viewed an application',
   'view booking_contacts': 'Viewed a booking’s contacts',
 };

@@ -30,7 +30,6 @@ const actions = {
   'POST /admin/members/{userId}/reinstate': '회원 정지 해제',
   'view id_document': '신분증 열람',
   'view certificate': '자격증 열람',
-  'view care_log': '돌봄 일지 사진 열람',
   'view caregiver_record': '신청서 열람',
   'view booking_contacts': '예약 연락처 열람',
 };
