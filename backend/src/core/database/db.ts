@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { combine, flatten } from './combine';
 import type { Driver, Orm } from './driver';
 import { createScope } from './scope';
@@ -65,6 +65,12 @@ export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
     return query;
   };
 }
+
+/**
+ * For prepared queries: any of the ids given as `ids`. The subquery hides their number from the planner, which
+ * would otherwise plan each run afresh.
+ */
+export const anyOfIds = sql`any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`;
 
 export const firstRow = async <Row>(rows: PromiseLike<Row[]>): Promise<Row | undefined> => (await rows)[0];
 

@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { DatabaseDown } from '../errors';
@@ -10,6 +11,12 @@ import { createScope } from './scope';
 function connectionFault(error: unknown): never {
   if (error instanceof pg.DatabaseError || error instanceof TypeError) throw error;
   throw new DatabaseDown('The database did not answer', { cause: error });
+}
+
+/** So that the statements which a transaction starts together leave in one packet. */
+function holdForTick(socket: Duplex): void {
+  socket.cork();
+  process.nextTick(() => socket.uncork());
 }
 
 export interface PoolLimits {
@@ -30,8 +37,11 @@ export function openPostgres(url: string, { connections = 16, queryTimeout }: Po
   const listener = postgresListener(config);
   const scope = createScope<pg.PoolClient>();
 
-  const query = (statement: pg.QueryConfig, values?: unknown[]) =>
-    (scope.current() ?? pool).query(statement, values).catch(connectionFault);
+  function query(statement: pg.QueryConfig, values?: unknown[]) {
+    const client = scope.current();
+    if (client) holdForTick(client.connection.stream);
+    return (client ?? pool).query(statement, values).catch(connectionFault);
+  }
 
   async function between<Result>(
     [open, close, undo]: [string, string, string],

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { prepared, type Db } from '../../core/database/db';
+import { anyOfIds, prepared, type Db } from '../../core/database/db';
 import { insertRows, updateRow } from '../../core/database/writes';
 import { operatorLog, timeline, type TimelineRow } from '../../models/account/history';
 
@@ -10,7 +10,7 @@ const timelineQuery = prepared((db) =>
   db
     .select()
     .from(timeline)
-    .where(sql`${timeline.subjectId} = any(${sql.placeholder('ids')}::uuid[])`)
+    .where(sql`${timeline.subjectId} = ${anyOfIds}`)
     .orderBy(timeline.place)
     .prepare('timelines'),
 );

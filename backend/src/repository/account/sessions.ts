@@ -1,14 +1,12 @@
 import DataLoader from 'dataloader';
 import { and, eq, gt, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Actor } from '../../core/access';
-import { firstRow, prepared, type Db } from '../../core/database/db';
+import { anyOfIds, firstRow, prepared, type Db } from '../../core/database/db';
 import { asWrite, insertRows } from '../../core/database/writes';
 import { devices, sessions } from '../../models/account/sessions';
 import { users } from '../../models/account/users';
 
 const actorLoader = prepared((db) => {
-  // Inside a subquery the list's length is hidden from the planner, which then keeps one plan for every length.
-  const wanted = sql`${sessions.id} = any((select ${sql.placeholder('sessionIds')}::uuid[])::uuid[])`;
   const query = db
     .select({
       id: users.id,
@@ -21,12 +19,12 @@ const actorLoader = prepared((db) => {
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(wanted, isNull(users.deletedAt)))
+    .where(and(sql`${sessions.id} = ${anyOfIds}`, isNull(users.deletedAt)))
     .prepare('actors');
 
-  async function load(sessionIds: readonly string[]) {
-    const actors = new Map((await query.execute({ sessionIds })).map((actor) => [actor.sessionId, actor]));
-    return sessionIds.map((id) => actors.get(id));
+  async function load(ids: readonly string[]) {
+    const actors = new Map((await query.execute({ ids })).map((actor) => [actor.sessionId, actor]));
+    return ids.map((id) => actors.get(id));
   }
   return new DataLoader(load, { cache: false, batchScheduleFn: setImmediate });
 });

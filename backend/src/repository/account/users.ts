@@ -1,11 +1,19 @@
 import type { ConsentKind } from '@dodam/domain/rules/account/consents';
-import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
-import { firstRow, onlyRow, type Db } from '../../core/database/db';
+import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { firstRow, onlyRow, prepared, type Db } from '../../core/database/db';
 import { insertRows, updateRow } from '../../core/database/writes';
 import { neighborhoods } from '../../models/account/neighborhoods';
 import { consents, suspendedContacts, users, type UserRow } from '../../models/account/users';
 
-export const findUser = (db: Db, id: string) => firstRow(db.select().from(users).where(eq(users.id, id)));
+const userQuery = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('id')))
+    .prepare('user'),
+);
+
+export const findUser = (db: Db, id: string) => firstRow(userQuery(db).execute({ id }));
 
 export const findUserWithNeighborhood = (db: Db, id: string) =>
   firstRow(

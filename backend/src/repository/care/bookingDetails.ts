@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { prepared, type Db } from '../../core/database/db';
+import { anyOfIds, prepared, type Db } from '../../core/database/db';
 import { asWrite, insertRows } from '../../core/database/writes';
 import { children } from '../../models/account/household';
 import { neighborhoods } from '../../models/account/neighborhoods';
@@ -10,7 +10,6 @@ import { caregivers } from '../../models/care/caregivers';
 import { careReviews } from '../../models/care/sessions';
 import { neighborhoodName } from './caregivers';
 
-const anyOfIds = sql`any(${sql.placeholder('ids')}::uuid[])`;
 const parents = alias(users, 'parents');
 
 const peopleQuery = prepared((db) =>

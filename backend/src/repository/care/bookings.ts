@@ -1,28 +1,27 @@
 import { activeStatuses } from '@dodam/domain/rules/care/bookingMoves';
 import type { bookingQuery } from '@dodam/domain/schemas/care/bookings';
-import { and, eq, gt, gte, inArray, lt, lte, ne, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lt, lte, notInArray, or, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { firstRow, onlyRow, prepared, type Db } from '../../core/database/db';
-import { asWrite, insertRows, updateRow } from '../../core/database/writes';
+import { asWrite, insertRows, updateRow, writeTemplate } from '../../core/database/writes';
 import { pageOfTable } from '../../core/paging';
 import { bookedChildren, bookings, type BookingRow } from '../../models/care/bookings';
 
 const active = inArray(bookings.status, activeStatuses);
 const involves = (userId: string) => or(eq(bookings.parentId, userId), eq(bookings.caregiverId, userId));
 
-const bookingById = prepared((db) =>
+const selectBooking = (db: Db) =>
   db
     .select()
     .from(bookings)
-    .where(eq(bookings.id, sql.placeholder('id')))
-    .prepare('booking'),
-);
+    .where(eq(bookings.id, sql.placeholder('id')));
+const bookingById = prepared((db) => selectBooking(db).prepare('booking'));
+const lockQuery = prepared((db) => selectBooking(db).for('no key update').prepare('lock_booking'));
 
 export const findBooking = (db: Db, id: string) => firstRow(bookingById(db).execute({ id }));
 
 /** Inside a transaction: makes other changes to the booking wait. */
-export const lockBooking = (db: Db, id: string) =>
-  firstRow(db.select().from(bookings).where(eq(bookings.id, id)).for('no key update'));
+export const lockBooking = (db: Db, id: string) => firstRow(lockQuery(db).execute({ id }));
 
 export const insertBookings = (rows: BookingRow[], childIds: string[]) => [
   insertRows(bookings, rows),
@@ -38,8 +37,9 @@ export const insertBookings = (rows: BookingRow[], childIds: string[]) => [
 export const changeBooking = ({ id, version }: BookingRow, changes: Partial<BookingRow>) =>
   updateRow(bookings, { id, version }, { ...changes, version: version + 1 });
 
-export const claimChildren = (db: Db, bookingId: string, claimed: boolean) =>
-  asWrite(db.update(bookedChildren).set({ claimed }).where(eq(bookedChildren.bookingId, bookingId)));
+export const claimChildren = writeTemplate<{ bookingId: string; claimed: boolean }>(
+  sql`update booked_children set claimed = ${sql.placeholder('claimed')} where booking_id = ${sql.placeholder('bookingId')}`,
+);
 
 export const touchBookings = (db: Db, ids: string[]) =>
   ids.length > 0 &&
@@ -60,26 +60,23 @@ export const recentBookingsOf = (db: Db, caregiverId: string, since: Date) =>
     .from(bookings)
     .where(and(eq(bookings.caregiverId, caregiverId), or(active, gt(bookings.closedAt, since))));
 
-/** Open requests at the same time, for the same caregiver or one of the same children. */
-export const rivalRequests = (db: Db, booking: BookingRow) =>
-  db
+const rivalsQuery = prepared((db) => {
+  const given = (field: keyof BookingRow) => sql.placeholder(field);
+  return db
     .select()
     .from(bookings)
     .where(
-      and(
-        eq(bookings.status, 'requested'),
-        ne(bookings.id, booking.id),
-        lt(bookings.startAt, booking.endAt),
-        gt(bookings.endAt, booking.startAt),
-        or(
-          eq(bookings.caregiverId, booking.caregiverId),
-          sql`parent_id = ${booking.parentId} and exists (
-            select from booked_children theirs join booked_children ours using (child_id)
-            where theirs.booking_id = bookings.id and ours.booking_id = ${booking.id})`,
-        ),
-      ),
+      sql`status = 'requested' and id <> ${given('id')} and start_at < ${given('endAt')} and end_at > ${given('startAt')}
+        and (caregiver_id = ${given('caregiverId')} or parent_id = ${given('parentId')} and exists (
+          select from booked_children theirs join booked_children ours using (child_id)
+          where theirs.booking_id = bookings.id and ours.booking_id = ${given('id')}))`,
     )
-    .orderBy(bookings.id);
+    .orderBy(bookings.id)
+    .prepare('rival_requests');
+});
+
+/** Open requests at the same time, for the same caregiver or one of the same children. */
+export const rivalRequests = (db: Db, booking: BookingRow) => rivalsQuery(db).execute(booking);
 
 export const isGroupClaimed = async (db: Db, groupId: string) =>
   (await db.$count(bookings, sql`group_id = ${groupId} and claimed`)) > 0;

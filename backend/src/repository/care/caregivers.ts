@@ -2,7 +2,7 @@ import type { CaregiverStatus } from '@dodam/domain/rules/care/caregiverMoves';
 import type { PageQuery } from '@dodam/domain/schemas/common';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { firstRow, type Db } from '../../core/database/db';
+import { firstRow, prepared, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
 import { pageOf, pageOfTable } from '../../core/paging';
 import { neighborhoods } from '../../models/account/neighborhoods';
@@ -34,9 +34,18 @@ export const findProfile = (db: Db, id: string) => firstRow(profiles(db).where(e
 export const findCaregiver = (db: Db, id: string) =>
   firstRow(db.select().from(caregivers).where(eq(caregivers.id, id)));
 
+const lockQuery = prepared((db) =>
+  db
+    .select({ id: caregivers.id })
+    .from(caregivers)
+    .where(eq(caregivers.id, sql.placeholder('id')))
+    .for('no key update')
+    .prepare('lock_caregiver'),
+);
+
 /** Inside a transaction: makes this caregiver's other acceptances, and a suspension, wait. */
 export async function lockCaregiver(db: Db, id: string): Promise<void> {
-  await db.select({ id: caregivers.id }).from(caregivers).where(eq(caregivers.id, id)).for('no key update');
+  await lockQuery(db).execute({ id });
 }
 
 export const pageProfiles = (db: Db, query: PageQuery & { status?: CaregiverStatus }) =>

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { firstRow, prepared, type Db } from '../../core/database/db';
+import { anyOfIds, firstRow, prepared, type Db } from '../../core/database/db';
 import { insertRows, updateRow } from '../../core/database/writes';
 import { charges, type Charge } from '../../models/money/charges';
 import { overdue } from '../claim';
@@ -11,9 +11,7 @@ const liveChargeQuery = prepared((db) =>
   db
     .select()
     .from(charges)
-    .where(
-      sql`${charges.subjectId} = any(${sql.placeholder('ids')}::uuid[]) and ${charges.status} in ('open', 'approved')`,
-    )
+    .where(sql`${charges.subjectId} = ${anyOfIds} and ${charges.status} in ('open', 'approved')`)
     .prepare('live_charges'),
 );
 

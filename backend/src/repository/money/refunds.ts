@@ -1,6 +1,6 @@
 import type { PageQuery } from '@dodam/domain/schemas/common';
 import { eq, sql } from 'drizzle-orm';
-import { firstRow, prepared, type Db } from '../../core/database/db';
+import { anyOfIds, firstRow, prepared, type Db } from '../../core/database/db';
 import { insertRows, updateRow } from '../../core/database/writes';
 import { byCreation, pageOfTable } from '../../core/paging';
 import { charges, refunds, type Charge, type RefundRow } from '../../models/money/charges';
@@ -15,7 +15,7 @@ const refundsQuery = prepared((db) =>
   db
     .select()
     .from(refunds)
-    .where(sql`${refunds.subjectId} = any(${sql.placeholder('ids')}::uuid[])`)
+    .where(sql`${refunds.subjectId} = ${anyOfIds}`)
     .orderBy(refunds.createdAt, refunds.id)
     .prepare('refunds'),
 );

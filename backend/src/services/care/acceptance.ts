@@ -50,9 +50,14 @@ const tooLateToAccept: Partial<Record<EndReason, () => Refusal>> = {
 async function assertStillPossible(ctx: Context, booking: BookingRow): Promise<void> {
   if (booking.groupId && (await isGroupClaimed(ctx.db, booking.groupId))) throw anotherAccepted();
   const parent = { id: booking.parentId, neighborhoodId: booking.neighborhoodId };
-  const listing = found((await listingsOf(ctx.db, parent, [booking.caregiverId], booking))[0]);
-  if (!listing.visible || (await findUser(ctx.db, parent.id))?.suspendedAt) throw requestNotAcceptable();
-  const childIds = (await bookedChildrenOf(ctx.db, [booking.id])).map(({ child }) => child.id);
+  const [listings, family, booked] = await Promise.all([
+    listingsOf(ctx.db, parent, [booking.caregiverId], booking),
+    findUser(ctx.db, parent.id),
+    bookedChildrenOf(ctx.db, [booking.id]),
+  ]);
+  const listing = found(listings[0]);
+  if (!listing.visible || family?.suspendedAt) throw requestNotAcceptable();
+  const childIds = booked.map(({ child }) => child.id);
   // A pause stops new requests only.
   assertBookable(
     parent,
@@ -75,7 +80,7 @@ async function claim(ctx: Context, booking: BookingRow): Promise<Charge> {
   await assertStillPossible(ctx, booking);
   await ctx.db.commit(
     changeBooking(booking, { paymentState: 'charging', claimed: true }),
-    claimChildren(ctx.db, id, true),
+    claimChildren({ bookingId: id, claimed: true }),
     write,
     countAnswer(ctx, booking),
   );

@@ -56,7 +56,7 @@ export async function moveBooking(ctx: Context, row: BookingRow, change: Booking
     also,
     closing && status === 'completed' && tallySession(ctx.db, row.caregiverId),
     moved.writes,
-    closing && row.claimed && claimChildren(ctx.db, row.id, false),
+    closing && row.claimed && claimChildren({ bookingId: row.id, claimed: false }),
     // The answer to accepting holds the family's address, which a cancellation stops sharing.
     closing &&
       status === 'cancelled' &&

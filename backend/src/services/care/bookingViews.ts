@@ -21,11 +21,13 @@ export async function showBookings(
   language: Language,
 ) {
   const ids = rows.map(({ id }) => id);
-  const people = await peopleOf(db, ids);
-  const children = await bookedChildrenOf(db, ids);
-  const problems = await problemsOf(db, ids);
-  const timeline = await timelinesOf(db, ids);
-  const refunds = await refundsOf(db, ids);
+  const [people, children, problems, timeline, refunds] = await Promise.all([
+    peopleOf(db, ids),
+    bookedChildrenOf(db, ids),
+    problemsOf(db, ids),
+    timelinesOf(db, ids),
+    refundsOf(db, ids),
+  ]);
   return rows.map((row) => {
     const ofBooking = ({ bookingId }: { bookingId: string }) => bookingId === row.id;
     const ofSubject = ({ subjectId }: { subjectId: string }) => subjectId === row.id;

@@ -31,13 +31,11 @@ async function quote(
   const obstacle = timeObstacle(need, ctx.clock.now());
   if (obstacle) throw cannotBook[obstacle]();
   const parent = inGoodStanding(actor);
-  const children = await ownChildren(ctx, parent, need.childIds, need);
-  const listings = await listingsOf(
-    ctx.db,
-    parent,
-    need.caregivers.map(({ caregiverId }) => caregiverId),
-    need,
-  );
+  const caregiverIds = need.caregivers.map(({ caregiverId }) => caregiverId);
+  const [children, listings] = await Promise.all([
+    ownChildren(ctx, parent, need.childIds, need),
+    listingsOf(ctx.db, parent, caregiverIds, need),
+  ]);
   return need.caregivers.map(({ caregiverId, expectedPrice }) => {
     // That someone has applied is their own business.
     const listing = found(listings.find(({ id, idCheckedAt }) => id === caregiverId && idCheckedAt));
