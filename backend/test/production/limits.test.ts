@@ -5,6 +5,7 @@ import { useApp } from '../support/app';
 import { fileForm } from '../support/client';
 import { meanwhile } from '../support/processor';
 import { orderOne, PRODUCT } from './support/shopper';
+import { until } from './support/loopback';
 
 /** A few kilobytes that unpack to a black picture of any size. */
 function blackPng(width: number, height: number, interlaced = false): Buffer {
@@ -92,5 +93,20 @@ describe('overload', () => {
     expect((await buyer.ok.post(`/orders/${id}/pay`, { paymentMethod: 'test_approve' })).status).toBe('paid');
     expect(shed).toMatchObject({ status: 503, body: { code: 'unavailable' } });
     expect((await app.guest.get('/products')).status).toBe(200);
+  });
+
+  test('calls are shed while the event loop stays behind, and served once it has caught up', async () => {
+    const status = async () => (await app.guest.get('/products')).status;
+    let jam = setImmediate(function block() {
+      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 1100);
+      jam = setImmediate(block);
+    });
+    try {
+      await until('shedding', async () => (await status()) === 503);
+      expect([await status(), await status()]).toEqual([503, 503]);
+    } finally {
+      clearImmediate(jam);
+    }
+    await until('an answer', async () => (await status()) === 200);
   });
 });

@@ -46,8 +46,8 @@ export async function limitRates(server: FastifyInstance, ctx: Context, factor: 
 export async function shedWhenBehind(server: FastifyInstance): Promise<void> {
   await server.register(import('@fastify/under-pressure'), {
     maxEventLoopDelay: SECOND,
-    pressureHandler: (_request, response, _type, delay) =>
-      // No sample at all means that one long task has just ended, and not that calls are piling up.
-      delay === Infinity ? undefined : void response.send(unavailable()),
+    // Its measure loses the first turn of each interval, so an interval must hold several slow turns.
+    sampleInterval: 4 * SECOND,
+    pressureHandler: (_request, response) => void response.send(unavailable()),
   });
 }
