@@ -54,19 +54,24 @@ test('what others’ idempotency keys remember of them is erased, and the keys s
   expect(JSON.stringify(stored.map(({ sealed }) => app.ctx.cipher.open(sealed)))).not.toContain('SECRET');
 });
 
-test.each(['cancellation', 'suspension in a session'])(
-  'repeating an acceptance gives no address after a %s',
+test.each(['a cancellation', 'a suspension in the session', 'the child’s removal'])(
+  'repeating an acceptance gives nothing of the family after %s',
   async (end) => {
     const [parent, caregiver] = [await app.member(), await approvedCaregiver(app)];
     const child = await parent.ok.post('/me/children', { birthDate: '2025-11-01' });
     const { id, startAt } = await askForCare(app, parent, caregiver, child.id);
     const accept = () => caregiver.post(`/bookings/${id}/accept`, {}, { 'idempotency-key': 'k' });
     expect((await accept()).body.address).toMatchObject(HOME);
-    if (end === 'cancellation') await parent.ok.post(`/bookings/${id}/cancel`);
+    if (end === 'a cancellation') await parent.ok.post(`/bookings/${id}/cancel`);
     else {
       app.clock.set(startAt);
       await caregiver.ok.post(`/bookings/${id}/start`);
+    }
+    if (end === 'a suspension in the session')
       await (await app.operator()).ok.post(`/admin/caregivers/${caregiver.id}/suspend`, { reason: 'Rude' });
+    if (end === 'the child’s removal') {
+      await caregiver.ok.post(`/bookings/${id}/complete`);
+      await parent.ok.delete(`/me/children/${child.id}`);
     }
     expect((await accept()).body).toMatchObject({ code: 'invalid_state' });
   },

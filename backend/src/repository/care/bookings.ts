@@ -90,6 +90,9 @@ export const activeBookingsOfChild = (db: Db, childId: string) =>
     .from(bookings)
     .where(and(withChild(childId), active));
 
+export const caregiversOfChild = (db: Db, childId: string) =>
+  db.selectDistinct({ id: bookings.caregiverId }).from(bookings).where(withChild(childId));
+
 /** Leaves the rows of open bookings, whose foreign key then keeps the child from being deleted. */
 export const unbookChild = (db: Db, childId: string) =>
   asWrite(

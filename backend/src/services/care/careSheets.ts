@@ -8,12 +8,14 @@ import type { Writes } from '../../core/database/writes';
 import { bookedChildrenOf, peopleOf } from '../../repository/care/bookingDetails';
 import {
   activeBookingsOfChild,
+  caregiversOfChild,
   recordCardRead,
   touchBookings,
   unbookChild,
 } from '../../repository/care/bookings';
 import { childSheet, sharedDetails } from '../../serializer/care/bookings';
 import { notify } from '../account/inbox';
+import { withdrawAnswers } from '../account/storedAnswers';
 import { ownBooking } from './bookingMoves';
 import { bookingNotices } from './bookingNotices';
 
@@ -68,5 +70,6 @@ export async function careCardChanged(ctx: Context, childId: string): Promise<Wr
 
 export async function removingChild(ctx: Context, childId: string): Promise<Writes> {
   if ((await activeBookingsOfChild(ctx.db, childId)).length > 0) throw childInBooking();
-  return unbookChild(ctx.db, childId);
+  const caregiverIds = (await caregiversOfChild(ctx.db, childId)).map(({ id }) => id);
+  return [unbookChild(ctx.db, childId), await withdrawAnswers(ctx, caregiverIds, [childId])];
 }
