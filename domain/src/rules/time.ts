@@ -9,7 +9,8 @@ export type Instant = Date | string | number;
 // Korea keeps no daylight saving time, so its calendar is a fixed shift from UTC.
 const KOREA_OFFSET = 9 * HOUR;
 
-export const millis = (at: Instant): number => (at instanceof Date ? at : new Date(at)).getTime();
+export const millis = (at: Instant): number =>
+  typeof at === 'number' ? at : (at instanceof Date ? at : new Date(at)).getTime();
 export const plus = (at: Instant, duration: number): Date => new Date(millis(at) + duration);
 export const isBefore = (a: Instant, b: Instant): boolean => millis(a) < millis(b);
 
@@ -21,6 +22,13 @@ const onKoreanClock = (at: Instant): Date => plus(at, KOREA_OFFSET);
 
 /** `YYYY-MM-DD` in Korea. */
 export const koreanDate = (at: Instant): string => onKoreanClock(at).toISOString().slice(0, 10);
+
+/** When that day began in Korea. */
+export const koreanMidnight = (at: Instant): number =>
+  Math.floor((millis(at) + KOREA_OFFSET) / DAY) * DAY - KOREA_OFFSET;
+
+/** Sunday is 0. */
+export const koreanWeekday = (at: Instant): number => onKoreanClock(at).getUTCDay();
 
 /** `HH:MM` in Korea. */
 export const koreanTime = (at: Instant): string => onKoreanClock(at).toISOString().slice(11, 16);

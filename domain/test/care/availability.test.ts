@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { daysSpan, freeTimes, isFree, startTimes } from '../../src/rules/care/availability';
+import { datesOf, daysSpan, freeTimes, isFree, startTimes } from '../../src/rules/care/availability';
 import { timeObstacle } from '../../src/rules/care/bookingTimes';
 import { caregiverObstacle, childObstacle } from '../../src/rules/care/matching';
-import { nearestTimes } from '../../src/rules/care/search';
+import { daysAround, nearestTimes } from '../../src/rules/care/search';
 import { spanMinutes } from '../../src/rules/care/spans';
 import { HOUR, koreanDate, koreanInstant, koreanTime, weekdayOf } from '../../src/rules/time';
 import * as some from './generators';
@@ -106,6 +106,27 @@ describe('search, the free times and the booking rule agree', () => {
         expect(Number(offered[0]?.startAt) === wanted.startAt).toBe(takers(wanted) > 0);
       }),
       { ...some.seeded, numRuns: 120 },
+    );
+  });
+
+  test('the times offered are the four nearest of all the days around', () => {
+    const caregivers = fc.array(some.caregiver, { maxLength: 3 });
+    const nearest = (at: number) => (a: number, b: number) => Math.abs(a - at) - Math.abs(b - at) || a - b;
+    fc.assert(
+      fc.property(caregivers, some.span, some.now, (all, wanted, now) => {
+        const range = daysAround(wanted);
+        const free = all.map((one) => freeTimes(one, range, now));
+        const bestOfEachDay = datesOf(range).flatMap((date) =>
+          free
+            .flatMap((spans) => startTimes(spans, date, spanMinutes(wanted)).map(Number))
+            .sort(nearest(+koreanInstant(date, koreanTime(wanted.startAt))))
+            .slice(0, 1),
+        );
+        expect(nearestTimes(all, [], wanted, now).map(({ startAt }) => +startAt)).toEqual(
+          bestOfEachDay.sort(nearest(wanted.startAt)).slice(0, 4),
+        );
+      }),
+      some.seeded,
     );
   });
 });

@@ -1,10 +1,13 @@
+import type { Calendar } from '@dodam/domain/rules/care/availability';
+import type { ChildLimits } from '@dodam/domain/rules/care/matching';
 import type { DateSpan, Span } from '@dodam/domain/rules/care/spans';
-import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
+import { eq, fillPlaceholders, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Db } from '../../core/database/db';
+import { dialect } from '../../core/database/writes';
 import { children } from '../../models/account/household';
 import { neighborhoods } from '../../models/account/neighborhoods';
 import { users } from '../../models/account/users';
-import { caregivers } from '../../models/care/caregivers';
+import { caregivers, type CaregiverRow } from '../../models/care/caregivers';
 import { notBlocked } from '../account/blocks';
 import { neighborhoodName } from './caregivers';
 
@@ -13,10 +16,20 @@ export interface Viewer {
   neighborhoodId: string | null;
 }
 
+const NO_TIME = new Date(0);
+
+const params = (who: Viewer, range?: DateSpan) => ({
+  viewer: who.id,
+  home: who.neighborhoodId,
+  from: (range?.startAt ?? NO_TIME).toISOString(),
+  to: (range?.endAt ?? NO_TIME).toISOString(),
+});
+
 const viewer = sql`${sql.placeholder('viewer')}::uuid`;
-const ids = sql`${sql.placeholder('ids')}::uuid[]`;
-const area = sql`(select adjacent_ids || id from neighborhoods home where home.id = ${sql.placeholder('home')})::text[]`;
-const isNearby = sql<boolean>`coalesce(users.neighborhood_id = any(${area}), false)`;
+// Behind a subquery, or the planner would see each list and plan afresh for it.
+const ids = sql`(select ${sql.placeholder('ids')}::uuid[])::uuid[]`;
+const home = sql`${sql.placeholder('home')}::text`;
+const area = sql`(select adjacent_ids || id from neighborhoods home where home.id = ${home})::text[]`;
 
 /** The claimed spans that reach into the range asked for. */
 const busyIn = (table: SQL, owner: SQL) => sql<Span[]>`(
@@ -24,7 +37,48 @@ const busyIn = (table: SQL, owner: SQL) => sql<Span[]>`(
   where ${owner} and claimed
     and tstzrange(start_at, end_at) && tstzrange(${sql.placeholder('from')}::timestamptz, ${sql.placeholder('to')}::timestamptz))`;
 
-const sessions = sql`bookings where caregiver_id = caregivers.id and bookings.status = 'completed'`;
+const isVisible = sql<boolean>`caregivers.status = 'approved' and users.suspended_at is null and ${notBlocked(viewer, caregivers.id)}`;
+const busy = busyIn(sql`bookings`, sql`caregiver_id = caregivers.id`);
+
+// These two read the viewer's own history once, and not once for each caregiver.
+const isSaved = sql<boolean>`caregivers.id in (select caregiver_id from saved_caregivers where user_id = ${viewer})`;
+const bookedByMe = sql<number>`coalesce(((
+  select jsonb_object_agg(caregiver_id, sessions) from (
+    select caregiver_id, count(*) as sessions from bookings where parent_id = ${viewer} and status = 'completed' group by 1
+  ) mine) -> caregivers.id::text)::int, 0)`;
+
+/** What filters and ranks a caregiver. A search reads it of everyone nearby, so it is kept small. */
+export interface Candidate extends Pick<
+  CaregiverRow,
+  'id' | 'paused' | 'hourlyRate' | 'ratingSum' | 'ratingCount'
+> {
+  visible: boolean;
+  sameNeighborhood: boolean;
+  certified: boolean;
+  saved: boolean;
+  bookedByMe: number;
+}
+
+/** Plain SQL, since drizzle takes as long to map these rows as the database to find them. */
+function nearbyQuery<Row>(name: string, more: SQL = sql``) {
+  const { sql: text, params: places } = dialect.sqlToQuery(sql`select
+      caregivers.id, paused, hourly_rate as "hourlyRate", rating_sum as "ratingSum", rating_count as "ratingCount",
+      ${isVisible} as visible, users.neighborhood_id = ${home} as "sameNeighborhood",
+      certificate_checked_at is not null as certified, ${isSaved} as saved, ${bookedByMe} as "bookedByMe" ${more}
+    from caregivers join users using (id)
+    where users.role <> 'parent' and users.neighborhood_id = any(${area}) and users.deleted_at is null`);
+  return (db: Db, who: Viewer, range?: DateSpan) =>
+    db.driver.query<Row>(text, fillPlaceholders(places, params(who, range)), name);
+}
+
+export const nearbyCandidates = nearbyQuery<Candidate>('nearby_caregivers');
+
+/** The same, with their hours, their limits and their bookings in the range. */
+export const nearbyCalendars = nearbyQuery<Candidate & Calendar & ChildLimits>(
+  'nearby_calendars',
+  sql`, slots, days_off as "daysOff", ${busy} as busy,
+    min_age_months as "minAgeMonths", max_age_months as "maxAgeMonths", max_children as "maxChildren"`,
+);
 
 const {
   sealedLegalName,
@@ -38,51 +92,33 @@ const {
   ...listed
 } = getTableColumns(caregivers);
 
-/** Caregivers as one member sees them, with all that search and the booking rule need, in one query. */
-const listings = (db: Db, which: SQL) =>
+const listingsQuery = prepared((db) =>
   db
     .select({
       ...listed,
       nickname: users.nickname,
       neighborhood: neighborhoodName,
-      visible: sql<boolean>`caregivers.status = 'approved' and users.suspended_at is null and ${notBlocked(viewer, caregivers.id)}`,
-      nearby: isNearby,
-      busy: busyIn(sql`bookings`, sql`caregiver_id = caregivers.id`),
-      saved: sql<boolean>`exists (select from saved_caregivers where user_id = ${viewer} and caregiver_id = caregivers.id)`,
-      bookedByMe: sql<number>`(select count(*)::int from ${sessions} and parent_id = ${viewer})`,
+      visible: isVisible,
+      nearby: sql<boolean>`coalesce(users.neighborhood_id = any(${area}), false)`,
+      busy,
+      saved: isSaved,
+      bookedByMe,
       rebooked: sql<number>`(select count(*)::int from (
-        select from ${sessions} and bookings.neighborhood_id = any(${area}) group by parent_id having count(*) > 1) families)`,
+        select from bookings
+        where caregiver_id = caregivers.id and bookings.status = 'completed' and bookings.neighborhood_id = any(${area})
+        group by parent_id having count(*) > 1) families)`,
     })
     .from(caregivers)
     .innerJoin(users, eq(users.id, caregivers.id))
     .innerJoin(neighborhoods, eq(neighborhoods.id, users.neighborhoodId))
-    .where(and(which, isNull(users.deletedAt)));
-
-export type Listing = Awaited<ReturnType<typeof listings>>[number];
-
-const nearbyQuery = prepared((db) =>
-  listings(db, sql`users.role <> 'parent' and users.neighborhood_id = any(${area})`).prepare(
-    'nearby_caregivers',
-  ),
-);
-const byIdQuery = prepared((db) =>
-  listings(db, sql`caregivers.id = any(${ids})`).prepare('listed_caregivers'),
+    .where(sql`caregivers.id = any(${ids}) and users.deleted_at is null`)
+    .prepare('listed_caregivers'),
 );
 
-const NO_TIME = new Date(0);
-
-const params = (who: Viewer, range?: DateSpan) => ({
-  viewer: who.id,
-  home: who.neighborhoodId,
-  from: (range?.startAt ?? NO_TIME).toISOString(),
-  to: (range?.endAt ?? NO_TIME).toISOString(),
-});
-
-export const nearbyListings = (db: Db, who: Viewer, range?: DateSpan) =>
-  nearbyQuery(db).execute(params(who, range));
-
+/** Caregivers as one member sees them, with all that a card and the booking rule need. */
 export const listingsOf = (db: Db, who: Viewer, caregiverIds: string[], range?: DateSpan) =>
-  byIdQuery(db).execute({ ...params(who, range), ids: caregiverIds });
+  listingsQuery(db).execute({ ...params(who, range), ids: caregiverIds });
+export type Listing = Awaited<ReturnType<typeof listingsOf>>[number];
 
 const childrenQuery = prepared((db) =>
   db

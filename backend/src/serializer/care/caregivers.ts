@@ -1,6 +1,7 @@
 import { shownFamilies } from '@dodam/domain/rules/account/neighborhoods';
 import { bookingPrice } from '@dodam/domain/rules/care/prices';
 import type { Span } from '@dodam/domain/rules/care/spans';
+import { extend } from '../../core/extend';
 import type { Cipher } from '../../libs/cipher';
 import type { CaregiverRow } from '../../models/care/caregivers';
 import type { Profile } from '../../repository/care/caregivers';
@@ -13,9 +14,12 @@ type Tallied = Pick<
 
 const median = (values: number[]) => values.toSorted((a, b) => a - b)[values.length >> 1] ?? null;
 
+export const ratingAvg = ({ ratingSum, ratingCount }: Pick<Tallied, 'ratingSum' | 'ratingCount'>) =>
+  ratingCount && Math.round((100 * ratingSum) / ratingCount) / 100;
+
 const reputation = (row: Tallied) => ({
   userId: row.id,
-  ratingAvg: row.ratingCount && Math.round((100 * row.ratingSum) / row.ratingCount) / 100,
+  ratingAvg: ratingAvg(row),
   answerMinutes: median(row.recentAnswers),
   badges: [
     row.idCheckedAt && { kind: 'id' as const, checkedAt: row.idCheckedAt },
@@ -25,17 +29,23 @@ const reputation = (row: Tallied) => ({
 
 /** Slots are stored as one list, so a slot's id is made of what it is. */
 const slotsAnswer = ({ id, slots }: Pick<CaregiverRow, 'id' | 'slots'>) =>
-  slots.map((slot) => ({ ...slot, id: `${id}:${slot.weekday}:${slot.start}-${slot.end}`, caregiverId: id }));
+  slots.map(({ weekday, start, end }) => ({
+    weekday,
+    start,
+    end,
+    id: `${id}:${weekday}:${start}-${end}`,
+    caregiverId: id,
+  }));
 
-export const cardAnswer = (listing: Listing, bookable: boolean, wanted?: Span) => ({
-  ...listing,
-  ...reputation(listing),
-  slots: slotsAnswer(listing),
-  status: 'approved' as const,
-  rebookedNearby: shownFamilies(listing.rebooked),
-  bookable,
-  price: wanted ? bookingPrice(listing.hourlyRate, wanted) : null,
-});
+export const cardAnswer = (listing: Listing, bookable: boolean, wanted?: Span) =>
+  extend(listing, {
+    slots: slotsAnswer(listing),
+    status: 'approved' as const,
+    rebookedNearby: shownFamilies(listing.rebooked),
+    bookable,
+    price: wanted ? bookingPrice(listing.hourlyRate, wanted) : null,
+    ...reputation(listing),
+  });
 
 export function accountAnswer(cipher: Cipher, caregiver: CaregiverRow) {
   const { bank, number } = cipher.open(caregiver.sealedAccount);

@@ -6,7 +6,10 @@ import type { Context } from '../../core/context';
 import { bookableChildren, type Listing, type Viewer } from '../../repository/care/search';
 
 /** Why this member cannot ask this caregiver, at any time. */
-export function standingObstacle(viewer: Viewer, listing: Listing) {
+export function standingObstacle(
+  viewer: Viewer,
+  listing: Pick<Listing, 'id' | 'visible' | 'paused' | 'nearby'>,
+) {
   if (listing.id === viewer.id) return 'self';
   if (!listing.visible || listing.paused) return 'unavailable';
   return listing.nearby ? undefined : 'not_nearby';

@@ -17,11 +17,18 @@ import type { PageQuery } from '@dodam/domain/schemas/common';
 import type { z } from 'zod';
 import { withProfile, type Actor } from '../../core/access';
 import type { Context } from '../../core/context';
+import { extend } from '../../core/extend';
 import { decodeCursor, encodeCursor } from '../../core/paging';
 import { deleteSaved, insertSaved, pageSaved } from '../../repository/care/caregivers';
-import { listingsOf, nearbyListings, type Listing } from '../../repository/care/search';
+import {
+  listingsOf,
+  nearbyCalendars,
+  nearbyCandidates,
+  type Candidate,
+  type Listing,
+} from '../../repository/care/search';
 import { pageCareReviews } from '../../repository/care/sessions';
-import { cardAnswer } from '../../serializer/care/caregivers';
+import { cardAnswer, ratingAvg } from '../../serializer/care/caregivers';
 import { ownChildren, standingObstacle } from './eligibility';
 
 type Query = z.output<typeof caregiverQuery>;
@@ -29,34 +36,56 @@ type Query = z.output<typeof caregiverQuery>;
 const card = (actor: Actor, listing: Listing, wanted?: DateSpan) =>
   cardAnswer(listing, !standingObstacle(actor, listing), wanted);
 
-async function candidates(ctx: Context, actor: Actor, query: Query, range?: DateSpan) {
-  return (await nearbyListings(ctx.db, withProfile(actor), range)).filter(
-    (listing) =>
-      !standingObstacle(actor, listing) &&
-      (!query.certified || listing.certificateCheckedAt) &&
-      (!query.saved || listing.saved) &&
-      listing.hourlyRate <= (query.maxRate ?? Infinity),
-  );
+/** In the order of `ids`, less any that the viewer may not see. */
+async function cardsOf(ctx: Context, actor: Actor, ids: string[], wanted?: DateSpan) {
+  const listings = ids.length > 0 ? await listingsOf(ctx.db, actor, ids) : [];
+  return listings
+    .filter((listing) => listing.visible)
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map((listing) => card(actor, listing, wanted));
 }
 
-/** A neighborhood has few caregivers, so they are ranked here, by the rule in `domain`, and not in SQL. */
-function rankedPage(actor: Actor, listings: Listing[], query: Query, wanted?: DateSpan) {
-  type Place = { rank: number; id: string };
-  const compare = (a: Place, b: Place) => a.rank - b.rank || Number(a.id > b.id) - Number(a.id < b.id);
+const askedFor = (actor: Actor, query: Query) => (candidate: Candidate) =>
+  !standingObstacle(actor, {
+    id: candidate.id,
+    visible: candidate.visible,
+    paused: candidate.paused,
+    nearby: true,
+  }) &&
+  (!query.certified || candidate.certified) &&
+  (!query.saved || candidate.saved) &&
+  candidate.hourlyRate <= (query.maxRate ?? Infinity);
+
+const calendars = async (ctx: Context, actor: Actor, query: Query, range: DateSpan) =>
+  (await nearbyCalendars(ctx.db, withProfile(actor), range)).filter(askedFor(actor, query));
+
+const placeOf = (candidate: Candidate, sort: Query['sort']) => ({
+  id: candidate.id,
+  rank: rank(extend(candidate, { ratingAvg: ratingAvg(candidate) }), sort),
+});
+
+type Place = ReturnType<typeof placeOf>;
+const compare = (a: Place, b: Place) => a.rank - b.rank || Number(a.id > b.id) - Number(a.id < b.id);
+
+/** Everyone nearby is ranked here, by the rule in `domain`, and only the page's cards are read in full. */
+async function rankedPage(
+  ctx: Context,
+  actor: Actor,
+  candidates: Candidate[],
+  query: Query,
+  wanted?: DateSpan,
+) {
   const keys = query.cursor ? decodeCursor(query.cursor, 2) : undefined;
-  const ranked = listings
-    .map((listing) => {
-      const answer = card(actor, listing, wanted);
-      const sameNeighborhood = listing.neighborhood.id === actor.neighborhoodId;
-      return { answer, id: listing.id, rank: rank({ ...answer, sameNeighborhood }, query.sort) };
-    })
+  const ranked = candidates
+    .map((candidate) => placeOf(candidate, query.sort))
     .filter((place) => !keys || compare(place, { rank: Number(keys[0]), id: String(keys[1]) }) > 0)
     .sort(compare);
+  const ids = ranked.slice(0, query.limit).map(({ id }) => id);
   const last = ranked.length > query.limit ? ranked[query.limit - 1] : undefined;
   return {
-    items: ranked.slice(0, query.limit).map(({ answer }) => answer),
+    items: await cardsOf(ctx, actor, ids, wanted),
     nextCursor: last ? encodeCursor([last.rank, last.id]) : null,
-    total: listings.length,
+    total: candidates.length,
     obstacle: null,
     nearestTimes: [],
   };
@@ -65,12 +94,15 @@ function rankedPage(actor: Actor, listings: Listing[], query: Query, wanted?: Da
 async function otherTimes(ctx: Context, actor: Actor, query: Query, wanted: DateSpan) {
   const range = daysAround(wanted);
   const children = await ownChildren(ctx, actor, query.childIds ?? [], range);
-  return nearestTimes(await candidates(ctx, actor, query, range), children, wanted, ctx.clock.now());
+  return nearestTimes(await calendars(ctx, actor, query, range), children, wanted, ctx.clock.now());
 }
 
 export async function findCaregivers(ctx: Context, actor: Actor, query: Query) {
   const { startAt, endAt, childIds = [] } = query;
-  if (!startAt || !endAt) return rankedPage(actor, await candidates(ctx, actor, query), query);
+  if (!startAt || !endAt) {
+    const nearby = await nearbyCandidates(ctx.db, withProfile(actor));
+    return rankedPage(ctx, actor, nearby.filter(askedFor(actor, query)), query);
+  }
 
   const now = ctx.clock.now();
   const wanted = { startAt, endAt };
@@ -83,10 +115,10 @@ export async function findCaregivers(ctx: Context, actor: Actor, query: Query) {
   if (ofChildren === 'unborn_child') throw cannotBook.unborn_child();
 
   const obstacle = timeObstacle(wanted, now) ? ('too_soon' as const) : (ofChildren ?? null);
-  const nearby = obstacle ? [] : await candidates(ctx, actor, query, wanted);
-  const free = nearby.filter((listing) => !caregiverObstacle(listing, children, wanted));
+  const nearby = obstacle ? [] : await calendars(ctx, actor, query, wanted);
+  const free = nearby.filter((candidate) => !caregiverObstacle(candidate, children, wanted));
   return {
-    ...rankedPage(actor, free, query, wanted),
+    ...(await rankedPage(ctx, actor, free, query, wanted)),
     obstacle,
     nearestTimes: free.length > 0 ? [] : await otherTimes(ctx, actor, query, near),
   };
@@ -123,10 +155,7 @@ export async function freeTimesOf(
 export async function savedBy(ctx: Context, actor: Actor, query: PageQuery) {
   const page = await pageSaved(ctx.db, actor.id, query);
   const ids = page.items.map(({ caregiverId }) => caregiverId);
-  const listings = (await listingsOf(ctx.db, actor, ids))
-    .filter((listing) => listing.visible)
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-  return { ...page, items: listings.map((listing) => card(actor, listing)) };
+  return { ...page, items: await cardsOf(ctx, actor, ids) };
 }
 
 export async function addSaved(ctx: Context, actor: Actor, caregiverId: string): Promise<void> {

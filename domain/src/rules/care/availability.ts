@@ -1,4 +1,15 @@
-import { addDays, koreanDate, koreanInstant, millis, MINUTE, plus, weekdayOf, type Instant } from '../time';
+import {
+  addDays,
+  DAY,
+  koreanDate,
+  koreanInstant,
+  koreanMidnight,
+  koreanWeekday,
+  millis,
+  MINUTE,
+  minutesOfDay,
+  type Instant,
+} from '../time';
 import { bookingHorizon, earliestStart, MIN_BOOKING_MINUTES, STEP_MINUTES } from './bookingTimes';
 import {
   clipSpans,
@@ -30,23 +41,27 @@ const nextStep = (at: Instant): number => Math.ceil(millis(at) / STEP) * STEP;
 export const daysSpan = (from: string, days = 1): DateSpan =>
   spanOf(koreanInstant(from), koreanInstant(addDays(from, days)));
 
-export function datesOf(range: Span): string[] {
-  const last = koreanDate(plus(range.endAt, -1));
-  const dates = [];
-  for (let date = koreanDate(range.startAt); date <= last; date = addDays(date, 1)) dates.push(date);
-  return dates;
+function midnightsOf(range: Span): number[] {
+  const midnights = [];
+  for (let at = koreanMidnight(range.startAt); at < millis(range.endAt); at += DAY) midnights.push(at);
+  return midnights;
 }
 
+export const datesOf = (range: Span): string[] => midnightsOf(range).map(koreanDate);
+
 /** The working hours within a range. Slots that touch count as one, across midnight too. */
-export function workingSpans(calendar: Omit<Calendar, 'busy'>, range: Span): DateSpan[] {
-  const spans = datesOf(range)
-    .filter((date) => !calendar.daysOff.includes(date))
-    .flatMap((date) => {
-      const weekday = weekdayOf(date);
-      return calendar.slots
-        .filter((slot) => slot.weekday === weekday)
-        .map((slot) => spanOf(koreanInstant(date, slot.start), koreanInstant(date, slot.end)));
-    });
+export function workingSpans({ slots, daysOff }: Omit<Calendar, 'busy'>, range: Span): DateSpan[] {
+  const spans: Span[] = [];
+  for (const midnight of midnightsOf(range)) {
+    if (daysOff.length > 0 && daysOff.includes(koreanDate(midnight))) continue;
+    const weekday = koreanWeekday(midnight);
+    for (const { start, end } of slots.filter((slot) => slot.weekday === weekday)) {
+      spans.push({
+        startAt: midnight + minutesOfDay(start) * MINUTE,
+        endAt: midnight + minutesOfDay(end) * MINUTE,
+      });
+    }
+  }
   return clipSpans(joinSpans(spans), range);
 }
 
@@ -66,13 +81,16 @@ export const freeOn = (free: readonly Span[], date: string): DateSpan[] => clipS
 export const isFree = (free: readonly Span[], wanted: Span): boolean =>
   free.some((span) => covers(span, wanted));
 
-/** The hours and half hours of a day at which a booking of this length can start. */
-export function startTimes(free: readonly Span[], date: string, minutes: number): Date[] {
-  return freeOn(free, date).flatMap((span) => {
-    const starts = [];
-    for (let at = nextStep(span.startAt); at < millis(span.endAt); at += STEP) {
-      if (isFree(free, { startAt: at, endAt: at + minutes * MINUTE })) starts.push(new Date(at));
-    }
-    return starts;
-  });
+/** The hours and half hours of a period at which a booking of this length can start. */
+export function startsWithin(free: readonly Span[], period: Span, minutes: number): number[] {
+  const starts = [];
+  for (const span of free) {
+    const last = Math.min(millis(span.endAt) - minutes * MINUTE, millis(period.endAt) - 1);
+    const first = nextStep(Math.max(millis(span.startAt), millis(period.startAt)));
+    for (let at = first; at <= last; at += STEP) starts.push(at);
+  }
+  return starts;
 }
+
+export const startTimes = (free: readonly Span[], date: string, minutes: number): Date[] =>
+  startsWithin(free, daysSpan(date), minutes).map((at) => new Date(at));

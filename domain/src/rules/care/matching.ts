@@ -37,6 +37,7 @@ export function limitObstacle(
   at: Instant,
 ): LimitObstacle | undefined {
   if (children.length > (limits.maxChildren ?? Infinity)) return 'too_many_children';
+  if (limits.minAgeMonths === 0 && limits.maxAgeMonths === null) return undefined;
   const outOfRange = (age: number | null) =>
     age !== null && (age < limits.minAgeMonths || age > (limits.maxAgeMonths ?? Infinity));
   return children.some((child) => outOfRange(ageAt(child, at))) ? 'child_age' : undefined;

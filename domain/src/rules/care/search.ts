@@ -1,5 +1,15 @@
-import { DAY, koreanDate, koreanInstant, koreanTime, millis, MINUTE, plus, type Instant } from '../time';
-import { datesOf, daysSpan, freeTimes, startTimes, type Calendar } from './availability';
+import {
+  DAY,
+  isBefore,
+  koreanDate,
+  koreanInstant,
+  koreanTime,
+  millis,
+  MINUTE,
+  plus,
+  type Instant,
+} from '../time';
+import { datesOf, daysSpan, freeTimes, startsWithin, type Calendar } from './availability';
 import { limitObstacle, type BookableChild, type ChildLimits } from './matching';
 import { spanMinutes, spanOf, type DateSpan, type Span } from './spans';
 
@@ -35,8 +45,13 @@ const TIMES_OFFERED = 4;
 export const daysAround = (wanted: Span): DateSpan =>
   daysSpan(koreanDate(plus(wanted.startAt, -DAYS_AROUND * DAY)), 2 * DAYS_AROUND + 2);
 
-const closestTo = (at: Instant) => (a: number, b: number) =>
-  Math.abs(a - millis(at)) - Math.abs(b - millis(at)) || a - b;
+interface Offer {
+  start: number;
+  caregivers: number;
+}
+
+const closestTo = (at: Instant) => (a: Offer, b: Offer) =>
+  Math.abs(a.start - millis(at)) - Math.abs(b.start - millis(at)) || a.start - b.start;
 
 /** Other times of the same length at which someone is free: on each of the nearest days, the nearest hour. */
 export function nearestTimes(
@@ -48,20 +63,37 @@ export function nearestTimes(
   const range = daysAround(wanted);
   const minutes = spanMinutes(wanted);
   const childrenBusy = children.flatMap((child) => child.busy);
-  const calendars = caregivers.map((caregiver) => ({
-    caregiver,
-    free: freeTimes({ ...caregiver, busy: [...caregiver.busy, ...childrenBusy] }, range, now),
-  }));
-  const freeAt = new Map<number, number>();
-  const bestOfEachDay = datesOf(range).flatMap((date) => {
-    const starts = calendars
-      .filter(({ caregiver }) => !limitObstacle(caregiver, children, koreanInstant(date)))
-      .flatMap(({ free }) => startTimes(free, date, minutes).map(millis));
-    for (const start of starts) freeAt.set(start, (freeAt.get(start) ?? 0) + 1);
-    return [...new Set(starts)].sort(closestTo(koreanInstant(date, koreanTime(wanted.startAt)))).slice(0, 1);
-  });
-  return bestOfEachDay
-    .sort(closestTo(wanted.startAt))
-    .slice(0, TIMES_OFFERED)
-    .map((start) => ({ ...spanOf(start, start + minutes * MINUTE), caregivers: freeAt.get(start) ?? 0 }));
+
+  function offerOn(day: DateSpan): Offer[] {
+    const reach = {
+      startAt: day.startAt,
+      endAt: Math.min(millis(day.endAt) + minutes * MINUTE, millis(range.endAt)),
+    };
+    const freeAt = new Map<number, number>();
+    for (const caregiver of caregivers) {
+      if (limitObstacle(caregiver, children, day.startAt)) continue;
+      const { slots, daysOff, busy } = caregiver;
+      const free = freeTimes({ slots, daysOff, busy: [...busy, ...childrenBusy] }, reach, now);
+      for (const start of startsWithin(free, day, minutes)) freeAt.set(start, (freeAt.get(start) ?? 0) + 1);
+    }
+    const sameHour = koreanInstant(koreanDate(day.startAt), koreanTime(wanted.startAt));
+    return [...freeAt]
+      .map(([start, caregivers]) => ({ start, caregivers }))
+      .sort(closestTo(sameHour))
+      .slice(0, 1);
+  }
+
+  // Nearest days first, until no further one can hold a nearer time.
+  const at = millis(wanted.startAt);
+  const gap = (day: DateSpan) => Math.max(0, millis(day.startAt) - at, at - millis(day.endAt));
+  const days = datesOf(range)
+    .map((date) => daysSpan(date))
+    .filter((day) => isBefore(now, day.endAt));
+  let offers: Offer[] = [];
+  for (const day of days.sort((a, b) => gap(a) - gap(b))) {
+    const furthest = offers[TIMES_OFFERED - 1];
+    if (furthest && Math.abs(furthest.start - at) < gap(day)) break;
+    offers = [...offers, ...offerOn(day)].sort(closestTo(at)).slice(0, TIMES_OFFERED);
+  }
+  return offers.map(({ start, caregivers }) => ({ ...spanOf(start, start + minutes * MINUTE), caregivers }));
 }
