@@ -37,6 +37,14 @@ test('common and rare words find every post, however old', async () => {
   await expectAllFound(member, '/posts');
 });
 
+test('a word with letters is found in any case', async () => {
+  await app.db.rows(
+    sql`insert into products (id, title, category, price, created_at) values (gen_random_uuid(), 'Omega3 젤리', 'food', 1000, now())`,
+  );
+  for (const word of ['omega', 'OMEGA3 젤', '3 젤리'])
+    expect(await titlesAt(app.guest, `/products?q=${word}`), word).toEqual(['Omega3 젤리']);
+});
+
 test('common and rare words find every product', async () => {
   await app.db.rows(
     sql`insert into products (id, title, category, price, created_at) select id, title, 'food', 1000, at from ${rows}`,

@@ -1,4 +1,4 @@
-import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair, and no control code is text that a reader sees.
 const UNPRINTABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
@@ -11,10 +11,9 @@ export const textLength = (text: string): number => countGraphemes(text);
 
 /** The start of a text on one line, never cut inside a character. */
 export function shorten(text: string, length: number): string {
-  const kept: string[] = [];
-  for (const character of splitGraphemes(text.replace(/\s+/g, ' '))) {
-    if (kept.length === length) return `${kept.join('')}…`;
-    kept.push(character);
-  }
-  return kept.join('');
+  const line = text.replace(/\s+/g, ' ');
+  if (line.length <= length) return line;
+  let count = 0;
+  for (const { index } of graphemeSegments(line)) if (count++ === length) return `${line.slice(0, index)}…`;
+  return line;
 }

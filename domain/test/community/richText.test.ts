@@ -56,5 +56,7 @@ test('a body past the limits of size or nesting is refused', () => {
 });
 
 test('an excerpt never cuts a character in two', () => {
+  expect(shorten('가\n나', 3)).toBe('가 나');
+  expect(shorten('가👨‍👩‍👧', 2)).toBe('가👨‍👩‍👧');
   expect(shorten('가\n👨‍👩‍👧나', 3)).toBe('가 👨‍👩‍👧…');
 });

@@ -1,6 +1,6 @@
 import type { FeedQuery } from '@dodam/domain/schemas/community/posts';
 import { and, eq, getTableColumns, not, sql, type SQL, inArray } from 'drizzle-orm';
-import { containing, firstRow, type Db } from '../../core/database/db';
+import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows, updateRow } from '../../core/database/writes';
 import { mayContain } from '../../core/database/textSearch';
 import { byCreation, pageOf } from '../../core/paging';
@@ -8,6 +8,7 @@ import { neighborhoods } from '../../models/account/neighborhoods';
 import { users, type UserRow } from '../../models/account/users';
 import { POST_TEXT, postLikes, posts, type PostRow } from '../../models/community/posts';
 import { notBlocked } from '../account/blocks';
+import { hasText } from '../hasText';
 
 export const authorColumns = { nickname: users.nickname, stage: users.stage, deletedAt: users.deletedAt };
 export type Author = Pick<UserRow, keyof typeof authorColumns>;
@@ -49,10 +50,7 @@ const SKIMMED = 300;
  */
 function newestWith(words: string[], scope: SQL | undefined, viewerId: string, limit: number): SQL {
   const newestFirst = sql`order by created_at desc, id desc`;
-  const matching = and(
-    shownTo(viewerId),
-    ...words.map((word) => sql`${POST_TEXT} ilike ${containing(word)}`),
-  );
+  const matching = and(shownTo(viewerId), ...words.map((word) => hasText(POST_TEXT, word)));
   const among = (where: SQL | undefined, end: SQL) => sql`array(
     select id from (select * from posts where ${where ?? sql`true`} ${newestFirst} ${end}) posts
     where ${matching} ${newestFirst} limit ${limit})`;

@@ -3,7 +3,7 @@ import { liveDeal } from '@dodam/domain/rules/shop/prices';
 import type { PageQuery } from '@dodam/domain/schemas/common';
 import type { ProductQuery } from '@dodam/domain/schemas/shop/products';
 import { and, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
-import { containing, firstRow, prepared, type Db } from '../../core/database/db';
+import { firstRow, onlyRow, prepared, type Db } from '../../core/database/db';
 import { nestedRows } from '../../core/database/nested';
 import { mayContain } from '../../core/database/textSearch';
 import { insertRows, updateRow } from '../../core/database/writes';
@@ -18,6 +18,7 @@ import {
   type ProductRow,
   type VariantRow,
 } from '../../models/shop/catalog';
+import { hasText } from '../hasText';
 
 export interface FullProduct extends ProductRow {
   variants: VariantRow[];
@@ -74,19 +75,18 @@ const COMMON_FROM = 500;
 
 async function titleHas(db: Db, words: string): Promise<SQL | undefined> {
   const joined = words.replaceAll(' ', '');
-  const pattern = containing(words);
-  const candidates = await db.rows<{ id: string }>(sql`
+  const { ids } = await onlyRow(
+    db.rows<{ ids: string | null }>(sql`
     with found as materialized (select id from products where ${mayContain(TITLE_TEXT, joined)})
-    select id from found limit ${COMMON_FROM}`);
-  const ids = sql.param(candidates.map(({ id }) => id));
+    select case when count(*) < ${COMMON_FROM} then coalesce(array_agg(id), '{}')::text end as ids
+    from (select id from found limit ${COMMON_FROM}) first_found`),
+  );
   return and(
-    candidates.length < COMMON_FROM ? sql`products.id = any(${ids}::uuid[])` : undefined,
+    ids ? sql`products.id = any(${ids}::text::uuid[])` : undefined,
     or(
-      sql`title ilike ${pattern}`,
-      sql`title_en ilike ${pattern}`,
-      joined.length >= SPACING_IGNORED_FROM
-        ? sql`replace(title, ' ', '') ilike ${containing(joined)}`
-        : undefined,
+      hasText(sql`title`, words),
+      hasText(sql`title_en`, words),
+      joined.length >= SPACING_IGNORED_FROM ? hasText(sql`replace(title, ' ', '')`, joined) : undefined,
     ),
   );
 }
