@@ -11,8 +11,10 @@ export interface ArchiveEntry {
 }
 
 const MAX_ENTRY_BYTES = 256 * 1024 * 1024;
+// Each chunk is a trip to another thread and back, and the default is 16 kB.
+const CHUNK_BYTES = 512 * 1024;
 
-/** Writes a tar.gz that only its owner can read, holding one entry in memory at a time. */
+/** Writes a tar.gz that only its owner can read, holding in memory only the entries being added. */
 export async function writeArchive(
   file: string,
   fill: (add: (entry: ArchiveEntry) => Promise<void>) => Promise<void>,
@@ -20,7 +22,7 @@ export async function writeArchive(
   const pack = tar.pack();
   const written = pipeline(
     pack,
-    createGzip({ level: 3 }),
+    createGzip({ level: 1, chunkSize: CHUNK_BYTES }),
     createWriteStream(file, { mode: 0o600, flush: true }),
   );
   const add = ({ name, bytes }: ArchiveEntry) =>
@@ -40,7 +42,7 @@ export async function writeArchive(
 /** Ends without an error only if the whole file was there and its checksum held. */
 export async function* readArchive(file: string): AsyncGenerator<ArchiveEntry> {
   const extract = tar.extract();
-  const read = pipeline(createReadStream(file), createGunzip(), extract);
+  const read = pipeline(createReadStream(file), createGunzip({ chunkSize: CHUNK_BYTES }), extract);
   read.catch(() => undefined);
   try {
     for await (const entry of extract) {

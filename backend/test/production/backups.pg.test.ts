@@ -4,24 +4,25 @@ import { gunzipSync } from 'node:zlib';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createDb } from '../../src/core/database/db';
 import { openDriver } from '../../src/core/database/open';
-import { readSequences, readTable, tableNames } from '../../src/repository/installation/tables';
+import { readSequences, tableNames } from '../../src/repository/installation/tables';
 import { newPostgresUrl } from '../support/database';
 import { cleanUp, newFolder, run, start } from './support/commands';
 import { clientOf, signIn } from './support/shopper';
 
 let data: string, file: string, saved, member, document: string;
 
-/** Every row, sequence, constraint and trigger. */
+/** Every row, sequence, constraint, index and trigger. */
 async function contentsOf(source) {
   const db = createDb(await openDriver(source));
   const rows: string[] = [];
-  await db.transaction(async () => {
-    for (const table of await tableNames(db)) {
-      for await (const batch of readTable(db, table)) rows.push(...batch.map((row) => table + row));
-    }
-  });
+  for (const table of await tableNames(db)) {
+    const found = await db.driver.query<{ row: string }>(`select whole::text as row from "${table}" whole`);
+    rows.push(...found.map(({ row }) => table + row));
+  }
   const guards = await db.driver.query<{ name: string }>(`
-    select conname::text as name from pg_constraint where contype = 'f' and convalidated
+    select conname::text as name from pg_constraint
+    where contype <> 'n' and convalidated and connamespace = 'public'::regnamespace
+    union all select indexdef from pg_indexes where schemaname = 'public'
     union all select tgname::text from pg_trigger where not tgisinternal and tgenabled = 'O'`);
   const contents = {
     rows: rows.sort(),
