@@ -38,6 +38,11 @@ test('a sheet is refused by row, previewed, and saved only when confirmed', asyn
   await tap(page, 'Save');
   await see(page, 'Product saved');
   expect((await products()).map(({ category }) => category).sort()).toEqual(['clothes', '그림책']);
+
+  await tap(page, /빨대 컵/);
+  await fill(page, 'Name of the category', '의류');
+  await tap(page, 'Save');
+  await expect.poll(products).toMatchObject([{ category: 'clothes' }, { category: 'clothes' }]);
 });
 
 test('an operator suspends a reported author, removes the post, reinstates them and finds it in the log', async () => {

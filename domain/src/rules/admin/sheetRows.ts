@@ -2,8 +2,7 @@ import type { z } from 'zod';
 import { rowProblems as problems } from '../../refusals/catalogImport';
 import { describeIssue } from '../../schemas/issues';
 import { productInput } from '../../schemas/shop/editing';
-import { languages, type Localized } from '../language';
-import { categoryName, usualCategories } from '../shop/catalog';
+import type { Localized } from '../language';
 import { columnNames, textOf, type Cell, type Column } from './sheetColumns';
 
 /** One row's values. An empty cell, or one of a column that the sheet lacks, is left out. */
@@ -51,17 +50,6 @@ function readSku(cell: Cell): Reading {
   return readText(typeof cell === 'string' ? typed.replace(/^="(.*)"$/, '$1') : cell);
 }
 
-const usualByName = new Map(
-  usualCategories.flatMap((category) =>
-    [category, ...languages.map((language) => categoryName(category, language))].map(
-      (name) => [name.toLowerCase(), category] as const,
-    ),
-  ),
-);
-
-const readCategory = (cell: Cell): Reading =>
-  readText(usualByName.get(textOf(cell).trim().normalize('NFKC').toLowerCase().replace(/\.$/, '')) ?? cell);
-
 function readYesOrNo(cell: Cell): Reading {
   const typed = textOf(cell).trim().normalize('NFKC');
   if (/^(y|yes|true|1|o|예|네)$/i.test(typed)) return { value: true };
@@ -77,7 +65,7 @@ const option = product.options.unwrap().element.shape;
 const readers: Record<Column, [read: (cell: Cell) => Reading, limits: z.ZodType]> = {
   sku: [readSku, product.sku],
   title: [readText, product.title],
-  category: [readCategory, product.category],
+  category: [readText, product.category],
   price: [readWhole, product.price],
   stock: [readWhole, product.stock],
   option: [readText, option.label],

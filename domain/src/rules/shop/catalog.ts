@@ -21,6 +21,16 @@ export const usualCategories = [...categoryNames.keys()];
 export const categoryName = (category: string, language: Language): string =>
   categoryNames.get(category)?.[language] ?? category;
 
+const usualByName = new Map(
+  [...categoryNames].flatMap(([category, names]) =>
+    [category, ...Object.values(names)].map((name) => [name.toLowerCase(), category] as const),
+  ),
+);
+
+/** A usual category's name, in either language, means that category and makes no second one. */
+export const categoryOf = (typed: string): string =>
+  usualByName.get(typed.normalize('NFKC').toLowerCase().replace(/\.$/, '')) ?? typed;
+
 /** Picks between a field and its optional English twin, such as `title` and `titleEn`. */
 export const inLanguage = (language: Language, text: string, english: string | null): string =>
   language === 'en' && english ? english : text;

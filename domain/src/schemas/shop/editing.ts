@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { allergens } from '../../rules/account/allergens';
-import { MAX_OPTIONS, MAX_PRODUCT_IMAGES } from '../../rules/shop/catalog';
+import { categoryOf, MAX_OPTIONS, MAX_PRODUCT_IMAGES } from '../../rules/shop/catalog';
 import { allergen } from '../account/children';
 import { fileUrl, id, instant, optionalText, text, won } from '../common';
 import { MAX_AGE_MONTHS } from './products';
@@ -28,7 +28,7 @@ const productFields = z
     pickReason: optionalText(300),
     pickReasonEn: extraText(300),
     images: z.array(fileUrl).max(MAX_PRODUCT_IMAGES),
-    category: text(40),
+    category: text(40).overwrite(categoryOf),
     price,
     curated: z.boolean(),
     active: z.boolean(),
