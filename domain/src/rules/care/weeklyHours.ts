@@ -36,3 +36,17 @@ export const tidySlots = (slots: readonly Slot[]): Slot[] =>
 
 export const weeklyMinutes = (slots: readonly Slot[]): number =>
   tidySlots(slots).reduce((total, slot) => total + slotMinutes(slot), 0);
+
+/** The week as runs of neighboring days with the same hours, such as Monday to Friday. Days off are left out. */
+export function weeklyRuns(slots: readonly Slot[]) {
+  const runs: { first: number; last: number; hours: string }[] = [];
+  for (const weekday of WEEKDAYS) {
+    const hours = slotsOn(slots, weekday)
+      .map(({ start, end }) => `${start}–${end}`)
+      .join(', ');
+    const run = runs.at(-1);
+    if (run?.hours === hours) run.last = weekday;
+    else runs.push({ first: weekday, last: weekday, hours });
+  }
+  return runs.filter(({ hours }) => hours);
+}

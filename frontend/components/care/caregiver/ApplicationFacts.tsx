@@ -26,6 +26,9 @@ export function ApplicationFacts({ facts, children }: { facts: Facts; children?:
       <AmountRow label={t.offer.rate} value={format.won(hourlyRate)} />
       <AmountRow label={t.offer.takeHome} value={t.offer.perHour(format.won(takeHome(hourlyRate)))} />
       <AmountRow label={t.hours.title} value={t.hours.perWeek(format.duration(weeklyMinutes(facts.slots)))} />
+      <Text variant="small" color="muted" align="right">
+        {format.weeklyHours(facts.slots).join('\n')}
+      </Text>
       {account && <AmountRow label={t.account.number} value={t.account.masked(account)} />}
       {accountHolder ? <AmountRow label={t.account.holder} value={accountHolder} /> : null}
       {children}

@@ -43,12 +43,12 @@ export function CaregiverSummary({ caregiver, picked, ...press }: Props) {
   const place = f.neighborhood(caregiver.neighborhood);
   return (
     <Touchable role={picked === undefined ? 'button' : 'checkbox'} aria-checked={picked} {...press}>
-      <Card gap="md" style={[picked && styles.picked, press.disabled && styles.off]}>
+      <Card style={[picked && styles.picked, press.disabled && styles.off]}>
         <Row gap="md">
           <Avatar name={nickname} url={caregiver.photoUrl} size={52} />
           <Stack gap="none" grow>
             <Row justify="space-between" gap="xs" wrap>
-              <Row gap="xs" style={styles.name}>
+              <Row gap="xs" style={styles.shrinks}>
                 <Text variant="subheading">{nickname}</Text>
                 {caregiver.saved && <Icon name="heart" size={14} />}
               </Row>
@@ -57,7 +57,7 @@ export function CaregiverSummary({ caregiver, picked, ...press }: Props) {
               </Text>
             </Row>
             <Row justify="space-between" gap="xs" wrap>
-              <Row gap="xs">
+              <Row gap="xs" style={styles.shrinks}>
                 <Icon name="star" size={13} color="star" />
                 <Text variant="small" color="muted">
                   {`${ratingCount ? `${ratingAvg.toFixed(1)} (${ratingCount})` : t.new} · ${place}`}
@@ -71,6 +71,12 @@ export function CaregiverSummary({ caregiver, picked, ...press }: Props) {
             </Row>
           </Stack>
         </Row>
+        <Row gap="xs">
+          <Icon name="time-outline" size={14} color="muted" />
+          <Text grow variant="small" color="muted">
+            {f.weeklyHours(caregiver.slots).join(' · ')}
+          </Text>
+        </Row>
         <Row>
           <Stack grow>
             <TrustBadges caregiver={caregiver} />
@@ -83,7 +89,7 @@ export function CaregiverSummary({ caregiver, picked, ...press }: Props) {
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
   picked: { borderColor: colors.rose },
   off: { opacity: 0.6 },
 });

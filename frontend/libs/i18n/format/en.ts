@@ -7,6 +7,7 @@ const shortMonth = (month: number) => months[month - 1]?.slice(0, 3);
 
 export const en = {
   weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+  everyDay: 'Every day',
   month: (year: number, month: number) => `${months[month - 1]} ${year}`,
   monthDay: (month: number, day: number) => `${day} ${shortMonth(month)}`,
   withYear: (monthDay: string, year: number) => `${monthDay} ${year}`,

@@ -1,5 +1,7 @@
 import { allergenNames, type Allergen } from '@dodam/domain/rules/account/allergens';
 import { ageInMonths, pregnancyWeek, type ChildDates } from '@dodam/domain/rules/account/children';
+import type { Slot } from '@dodam/domain/rules/care/availability';
+import { WEEKDAYS, weeklyRuns } from '@dodam/domain/rules/care/weeklyHours';
 import type { Language, Localized } from '@dodam/domain/rules/language';
 import {
   DAY,
@@ -38,6 +40,11 @@ function formatsIn(language: Language, words: typeof en) {
 
   const day = (at: Instant) => words.withWeekday(date(at), weekday(at));
   const timeRange = (start: Instant, end: Instant) => `${koreanTime(start)}–${koreanTime(end)}`;
+  function weekdays(first: number, last: number) {
+    if (first === WEEKDAYS[0] && last === WEEKDAYS.at(-1)) return words.everyDay;
+    return [...new Set([first, last])].map(weekdayName).join('–');
+  }
+
   const months = (n: number) => (n < 36 ? words.monthsOld(n) : words.yearsOld(Math.floor(n / 12)));
 
   return {
@@ -59,6 +66,9 @@ function formatsIn(language: Language, words: typeof en) {
     dateTime: (at: Instant) => words.withTime(day(at), koreanTime(at)),
     /** "Thu 7 Jan, 18:00–21:00" */
     period: (start: Instant, end: Instant) => words.withTime(day(start), timeRange(start, end)),
+    /** ["Mon–Fri 09:00–18:00", "Sat 10:00–14:00"] */
+    weeklyHours: (slots: readonly Slot[]) =>
+      weeklyRuns(slots).map(({ first, last, hours }) => `${weekdays(first, last)} ${hours}`),
     days: words.days,
     /** "2 hours 30 min" */
     duration(minutes: number) {

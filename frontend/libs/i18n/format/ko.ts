@@ -2,6 +2,7 @@ import type { en } from './en';
 
 export const ko: typeof en = {
   weekdays: ['일', '월', '화', '수', '목', '금', '토'],
+  everyDay: '매일',
   month: (year, month) => `${year}년 ${month}월`,
   monthDay: (month, day) => `${month}월 ${day}일`,
   withYear: (monthDay, year) => `${year}년 ${monthDay}`,
