@@ -31,6 +31,12 @@ test('acceptance check 1: first sign-in with location denied ends on the Shop ta
   await tap(page, /I agree/, 'checkbox');
   await tap(page, 'Next');
   await fill(page, 'Birth date', '2025-03-01');
+  await tap(page, 'Add another child');
+  await fill(page, 'Name or nickname', 'Slip');
+  await fill(page, 'Birth date', '2024-01-01');
+  await tap(page, 'Add another child');
+  await tap(page, 'Remove Slip');
+  await fill(page, 'Birth date', '2022-05-01');
   await shoot(page, 'setup-2');
   await tap(page, 'Next');
 
@@ -51,7 +57,8 @@ test('acceptance check 1: first sign-in with location denied ends on the Shop ta
     stage: 'toddler',
     neighborhoodId: '1144069000',
   });
-  expect((await mother.get('/me/children')).items).toMatchObject([{ birthDate: '2025-03-01' }]);
+  const children = (await mother.get('/me/children')).items;
+  expect(children.map(({ birthDate }) => birthDate).sort()).toEqual(['2022-05-01', '2025-03-01']);
 });
 
 test('with location granted, the five nearest are offered and the position stays on the phone', async () => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { AddedChildren } from '@/components/account/AddedChildren';
 import { ChildFields, useChildForm } from '@/components/account/ChildForm';
 import { NeighborhoodPicker } from '@/components/account/NeighborhoodPicker';
 import { StagePicker } from '@/components/account/StagePicker';
@@ -21,7 +22,7 @@ export default function ProfileSetupScreen() {
   const { setup: t, my } = useAccountText();
   const common = useCommonText();
   const [step, setStep] = useState(0);
-  const [child, setChild] = useState<ChildValues>();
+  const [children, setChildren] = useState<ChildValues[]>([]);
   const { form, finish } = useSetup();
   const { control } = form;
   const childForm = useChildForm();
@@ -29,10 +30,13 @@ export default function ProfileSetupScreen() {
   const search = useNeighborhoodSearch();
   const [stage, neighborhoodId] = useWatch({ control, name: ['stage', 'neighborhoodId'] });
 
-  function leaveChildStep(values?: ChildValues) {
-    setChild(values?.name || values?.birthDate || values?.dueDate ? values : undefined);
-    setStep(2);
-  }
+  /** Moves the child in the form, if there is one, to the list above it. */
+  const listChild = (nextStep: number) =>
+    childForm.submit((child) => {
+      if (child.name || child.birthDate || child.dueDate) setChildren([...children, child]);
+      childForm.reset();
+      setStep(nextStep);
+    });
 
   const steps = [
     {
@@ -60,7 +64,9 @@ export default function ProfileSetupScreen() {
       note: t.childNote,
       fields: (
         <>
+          <AddedChildren family={children} onChange={setChildren} />
           <ChildFields
+            key={children.length}
             form={childForm}
             expecting={
               childForm.getValues('dueDate')
@@ -68,10 +74,11 @@ export default function ProfileSetupScreen() {
                 : !childForm.getValues('birthDate') && stage === 'pregnant'
             }
           />
-          <Button variant="link" label={t.skip} onPress={() => leaveChildStep()} />
+          <Button small variant="secondary" icon="add" label={t.anotherChild} onPress={listChild(1)} />
+          {children.length === 0 && <Button variant="link" label={t.skip} onPress={() => setStep(2)} />}
         </>
       ),
-      footer: <Button label={common.next} onPress={childForm.submit(leaveChildStep)} />,
+      footer: <Button label={common.next} onPress={listChild(2)} />,
     },
     {
       question: t.homeQuestion,
@@ -86,7 +93,7 @@ export default function ProfileSetupScreen() {
       footer: (
         <>
           <FormError control={control} />
-          <Button needsNetwork label={t.start} disabled={!neighborhoodId} onPress={() => finish(child)} />
+          <Button needsNetwork label={t.start} disabled={!neighborhoodId} onPress={() => finish(children)} />
         </>
       ),
     },

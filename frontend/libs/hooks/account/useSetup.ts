@@ -22,12 +22,13 @@ export function useSetup() {
   });
   const saveChild = useSaveChild();
   const saveProfile = useSaveProfile();
-  const childId = useRef<string>(undefined);
+  const childIds = useRef<string[]>([]);
 
-  // The child goes first, since saving the profile ends the setup. A second try changes that child and adds no other.
-  const finish = (child: ChildValues | undefined) =>
+  // Children go first, since saving the profile ends the setup. A second try changes them and adds none twice.
+  const finish = (children: ChildValues[]) =>
     form.submit(async (body) => {
-      if (child) childId.current = (await saveChild(child, childId.current)).id;
+      for (const [place, child] of children.entries())
+        childIds.current[place] = (await saveChild(child, childIds.current[place])).id;
       await saveProfile.mutateAsync({ body });
     })();
 

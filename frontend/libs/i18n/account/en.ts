@@ -25,6 +25,7 @@ export const en = {
     acceptMarketing: 'Tell me about deals (optional)',
     childQuestion: 'Tell us about your child',
     childNote: "We pick goods and caregivers by age. Your child's name never shows in the community.",
+    anotherChild: 'Add another child',
     skip: 'Skip for now',
     homeQuestion: 'Where do you live?',
     homeNote: 'We show only the neighborhood to others, never your address.',
