@@ -1,18 +1,12 @@
 import { inLanguage } from '@dodam/domain/rules/shop/catalog';
 import type { ComingUp } from '@dodam/domain/schemas/family/overview';
-import clsx from 'clsx';
+import { bookingTones } from '@/components/care/booking/StatusBadges';
+import { orderTones } from '@/components/shop/orders/OrderBadge';
 import { Badge } from '@/components/ui/Badge';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { useFamilyText } from '@/libs/i18n/family';
 import { useFormat } from '@/libs/i18n/format';
-
-const bookingTones = {
-  requested: 'warning',
-  accepted: 'good',
-  in_progress: 'good',
-  completed: 'brand',
-} as const;
 
 export function ComingUpCard({ bookings, orders, onOpen }: ComingUp & { onOpen: (link: string) => void }) {
   const { comingUp: t } = useFamilyText();
@@ -26,7 +20,7 @@ export function ComingUpCard({ bookings, orders, onOpen }: ComingUp & { onOpen: 
             key={id}
             icon="heart"
             label={nickname}
-            note={clsx(format.period(startAt, endAt), unreadMessages > 0 && `· ${t.unread(unreadMessages)}`)}
+            note={format.period(startAt, endAt) + (unreadMessages > 0 ? `\n${t.unread(unreadMessages)}` : '')}
             value={
               <Badge tone={bookingTones[status]}>
                 {status === 'requested' && side === 'caregiver' ? t.toAnswer : t.booking[status]}
@@ -42,9 +36,7 @@ export function ComingUpCard({ bookings, orders, onOpen }: ComingUp & { onOpen: 
               key={id}
               icon="cube"
               label={lineCount > 1 ? t.andMore(first, lineCount - 1) : first}
-              value={
-                <Badge tone={status === 'pending_payment' ? 'warning' : 'info'}>{t.order[status]}</Badge>
-              }
+              value={<Badge tone={orderTones[status]}>{t.order[status]}</Badge>}
               onPress={() => onOpen(`/orders/${id}`)}
             />
           );

@@ -108,6 +108,12 @@ export default function MyScreen({ navigation }: ScreenProps<'Tabs'>) {
             onPress={() => navigation.navigate('Operator')}
           />
         )}
+        <MenuRow
+          icon="settings-outline"
+          label={t.settings.title}
+          note={t.settings.holds}
+          onPress={() => navigation.navigate('Settings')}
+        />
         {demo?.canMoveClock && <ClockRow onAdvance={advanceClock} />}
       </MenuCard>
       {adding && <ChildSheet onSave={saveChild} onClose={() => setAdding(false)} />}

@@ -5,11 +5,11 @@ import type { BookingView } from '@/libs/hooks/care/useBookingView';
 import { useBookingText } from '@/libs/i18n/care';
 import type { Tone } from '@/styles/theme';
 
-export const statusTones: Record<BookingStatus, Tone> = {
+export const bookingTones: Record<BookingStatus, Tone> = {
   requested: 'warning',
-  accepted: 'info',
+  accepted: 'good',
   in_progress: 'good',
-  completed: 'good',
+  completed: 'info',
   declined: 'neutral',
   cancelled: 'neutral',
   expired: 'neutral',
@@ -17,7 +17,7 @@ export const statusTones: Record<BookingStatus, Tone> = {
 
 export function StatusBadge({ status, onTint }: { status: BookingStatus; onTint?: boolean }) {
   return (
-    <Badge tone={statusTones[status]} onTint={onTint}>
+    <Badge tone={bookingTones[status]} onTint={onTint}>
       {useBookingText().statuses[status]}
     </Badge>
   );

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { BookingView } from '@/libs/hooks/care/useBookingView';
 import { useBookingText } from '@/libs/i18n/care';
 import { useFormat } from '@/libs/i18n/format';
-import { StatusBadge, statusTones, TimeLeft } from './StatusBadges';
+import { bookingTones, StatusBadge, TimeLeft } from './StatusBadges';
 
 function SessionProgress({ view: { booking, now } }: { view: BookingView }) {
   const t = useBookingText();
@@ -45,7 +45,7 @@ export function StatusCard({ view }: { view: BookingView }) {
   const due = nextDeadline(booking, side, now);
   const running = status === 'in_progress';
   return (
-    <Card tone={statusTones[status]}>
+    <Card tone={bookingTones[status]}>
       <Row gap="md">
         <Avatar name={other.nickname} url={other.photoUrl} size={52} />
         <Stack gap="xs" grow>

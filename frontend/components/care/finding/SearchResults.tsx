@@ -53,7 +53,7 @@ function ResultCount({ search: { total, span, picked, togglePicking } }: { searc
 function useNobody({ overview, span, filters, setFilters }: CareSearch): ComponentProps<typeof EmptyState> {
   const t = useFindingText().search;
   const obstacle = overview.data?.obstacle;
-  if (obstacle) return { icon: 'time-outline', title: t.nobodyFree, note: t.obstacles[obstacle] };
+  if (obstacle) return { icon: 'time-outline', title: t.otherTime, note: t.obstacles[obstacle] };
   if (Object.values(filters).some(Boolean)) {
     return {
       icon: 'funnel-outline',

@@ -79,14 +79,17 @@ function QuoteLines({ quote, minutes, alone }: { quote: Quote; minutes: number; 
 export function EstimateCard({ request: { quotes, time, children } }: { request: BookingRequest }) {
   const t = useFindingText().request;
   const [first, second] = quotes;
-  if (!first || !second) {
+  if (!first) {
+    return (
+      <Banner tone="brand" icon="calculator-outline">
+        {children.ids.length === 0 ? t.chooseChild : t.chooseTime}
+      </Banner>
+    );
+  }
+  if (!second) {
     return (
       <Card>
-        {first ? (
-          <QuoteLines alone quote={first} minutes={time.minutes} />
-        ) : (
-          <Text color="muted">{children.ids.length === 0 ? t.chooseChild : t.chooseTime}</Text>
-        )}
+        <QuoteLines alone quote={first} minutes={time.minutes} />
       </Card>
     );
   }

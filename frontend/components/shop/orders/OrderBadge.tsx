@@ -3,7 +3,7 @@ import { Badge } from '@/components/ui/Badge';
 import { useOrderText } from '@/libs/i18n/shop/buying';
 import type { Tone } from '@/styles/theme';
 
-const statusTones: Record<OrderStatus, Tone> = {
+export const orderTones: Record<OrderStatus, Tone> = {
   pending_payment: 'warning',
   paid: 'brand',
   shipped: 'info',
@@ -13,5 +13,5 @@ const statusTones: Record<OrderStatus, Tone> = {
 };
 
 export const OrderBadge = ({ status }: { status: OrderStatus }) => (
-  <Badge tone={statusTones[status]}>{useOrderText().statuses[status]}</Badge>
+  <Badge tone={orderTones[status]}>{useOrderText().statuses[status]}</Badge>
 );

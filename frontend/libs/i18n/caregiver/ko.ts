@@ -1,11 +1,11 @@
 import type { en } from './en';
 
 export const ko: typeof en = {
-  earn: '돌봄 이웃으로 활동하기',
+  earn: '시터로 활동하기',
   home: '돌봄 활동',
   statuses: { pending: '심사 중', approved: '승인됨', rejected: '반려됨', suspended: '활동 정지' },
   intro: {
-    title: '우리 동네 아이들의 돌봄 이웃이 되어 주세요',
+    title: '우리 동네 아이들의 시터가 되어 주세요',
     example: (rate, earning) => `시급 ${rate}으로 3시간 돌보면 ${earning}을 받아요.`,
     hours: { title: '시간도 시급도 내가 정해요', body: '나에게 맞는 요청만 수락하면 돼요.' },
     pay: { title: '매주 월요일에 정산해요', body: '수락할 때 부모님이 결제해요. 수수료는 10%예요.' },

@@ -12,7 +12,7 @@ export const ko: typeof en = {
   next: '다음',
   edit: '수정',
   delete: '삭제',
-  change: '변경',
+  change: '변경하기',
   choose: '선택',
   all: '전체',
   seeAll: '전체 보기',

@@ -91,6 +91,7 @@ export const en = {
   },
   settings: {
     title: 'Settings',
+    holds: 'Notifications, language, sign-out, account deletion',
     blocked: 'Blocked members',
     download: 'Download my data',
   },

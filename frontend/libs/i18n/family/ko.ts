@@ -89,6 +89,7 @@ export const ko: typeof en = {
   },
   settings: {
     title: '설정',
+    holds: '알림, 언어, 로그아웃, 회원 탈퇴',
     blocked: '차단한 회원',
     download: '내 데이터 내려받기',
   },

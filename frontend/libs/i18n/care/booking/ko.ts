@@ -7,7 +7,7 @@ export const ko: typeof en = {
     scopes: { active: '예정', past: '지난 예약' },
     empty: { active: '예정된 돌봄이 없어요', past: '지난 예약이 없어요' },
     emptyHint: {
-      parent: '필요한 시간에 가능한, 확인된 이웃을 찾아보세요.',
+      parent: '필요한 시간에 가능한, 확인된 시터를 찾아보세요.',
       caregiver: '가까운 가정의 요청이 여기에 도착해요.',
     },
     findCare: '시터 찾기',
@@ -46,7 +46,7 @@ export const ko: typeof en = {
       declined: (name) => `${name} 님이 이번에는 어렵대요. 결제되지 않았어요.`,
       unanswered: (name) => `${name} 님이 기한 안에 답하지 않았어요. 결제되지 않았어요.`,
       withdrawn: () => '요청을 취소했어요. 결제되지 않았어요.',
-      other_accepted: () => '함께 요청한 다른 이웃이 먼저 수락했어요.',
+      other_accepted: () => '함께 요청한 다른 시터가 먼저 수락했어요.',
       time_taken: (name) => `${name} 님에게 그 시간 다른 예약이 생겼어요. 결제되지 않았어요.`,
       child_booked: () => '그 시간에 다른 돌봄이 확정됐어요.',
       payment_failed: (name) => `${name} 님이 수락했지만 결제가 거절됐어요. 다른 카드로 다시 요청해 주세요.`,
@@ -148,7 +148,7 @@ export const ko: typeof en = {
     notes: '요청 사항',
     healthNotes: '건강 메모 있음',
     afterAccepting: '주소, 전화번호, 돌봄 카드는 수락한 뒤에 볼 수 있어요.',
-    alsoAsked: '함께 요청한 이웃',
+    alsoAsked: '함께 요청한 시터',
     timeline: '진행 기록',
     problems: '신고 내역',
     problemKinds: {
@@ -173,7 +173,7 @@ export const ko: typeof en = {
   withdraw: '요청 취소',
   bookAgain: '다시 예약',
   askAgain: '다시 요청',
-  askOthers: '다른 이웃 찾기',
+  askOthers: '다른 시터 찾기',
   questions: {
     accept: (earning, when) => ({
       title: '요청을 수락할까요?',
@@ -181,7 +181,7 @@ export const ko: typeof en = {
     }),
     decline: {
       title: '요청을 거절할까요?',
-      message: '부모님께 바로 알려서 다른 이웃을 찾을 수 있게 할게요.',
+      message: '부모님께 바로 알려서 다른 시터를 찾을 수 있게 할게요.',
     },
     withdraw: { title: '요청을 취소할까요?', message: '아직 결제 전이라 비용이 들지 않아요.' },
     cancel: '예약을 취소할까요?',

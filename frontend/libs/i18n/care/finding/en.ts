@@ -26,6 +26,7 @@ export const en = {
     clearFilters: 'Clear filters',
     nobodyFree: 'Nobody is free then',
     tryAnother: 'Try another day, or a shorter time.',
+    otherTime: 'Choose another time',
     obstacles: {
       too_soon: 'The start must be at least 3 hours ahead.',
       child_booked: 'Your child already has care booked at that time.',
