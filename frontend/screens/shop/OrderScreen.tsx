@@ -94,20 +94,20 @@ function OrderPage({
       <OrderProgress order={order} headline={t.headlines[order.status]}>
         {payable && <PaymentNotice failure={failure} holdEndsAt={order.holdEndsAt} />}
         {payable && <PaymentMethodCard choice={payment} />}
+        {[...order.returns].reverse().map((asked) => (
+          <ReturnCard key={asked.id} asked={asked} order={order}>
+            {openMoves(returnMoves, asked, 'buyer', serverNow()).includes('withdraw') && (
+              <Button
+                small
+                needsNetwork
+                variant="secondary"
+                label={t.returns.withdraw}
+                onPress={() => actions.withdrawReturn(asked.id)}
+              />
+            )}
+          </ReturnCard>
+        ))}
       </OrderProgress>
-      {order.returns.map((asked) => (
-        <ReturnCard key={asked.id} asked={asked} order={order}>
-          {openMoves(returnMoves, asked, 'buyer', serverNow()).includes('withdraw') && (
-            <Button
-              small
-              needsNetwork
-              variant="secondary"
-              label={t.returns.withdraw}
-              onPress={() => actions.withdrawReturn(asked.id)}
-            />
-          )}
-        </ReturnCard>
-      ))}
       <Receipt order={order} renderLine={renderLine} />
       {canAskReturn(order, true, serverNow()) && (
         <Button

@@ -1,8 +1,9 @@
 import { canAskReturn, returnRefund } from '@dodam/domain/rules/shop/returns';
+import type { Order } from '@dodam/domain/schemas/shop/orders';
+import { AwaitedScreen } from '@/components/shop/AwaitedScreen';
 import { ReturnFields } from '@/components/shop/orders/ReturnFields';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useOrder } from '@/libs/hooks/shop/useOrders';
 import { useReturnForm } from '@/libs/hooks/shop/useReturnForm';
@@ -14,32 +15,33 @@ export default function ReturnScreen({ route, navigation }: ScreenProps<'Return'
   const { returns: t } = useOrderText();
   const { id } = route.params;
   const query = useOrder(id);
-  const form = useReturnForm(id, () => navigation.popTo('Order', { id }));
+  if (!query.data) return <AwaitedScreen title={t.title} query={query} />;
+  return <ReturnPage key={id} order={query.data} onSent={() => navigation.popTo('Order', { id })} />;
+}
+
+function ReturnPage({ order, onSent }: { order: Order; onSent: () => void }) {
+  const { returns: t } = useOrderText();
+  const form = useReturnForm(order, onSent);
   const { won } = useFormat();
-  const order = query.data;
   // Asking for the last unit closes the window, which must not flash by before this screen leaves.
-  const open = order && (form.sending || canAskReturn(order, true, serverNow()));
+  const open = form.sending || canAskReturn(order, true, serverNow());
 
   const footer = open && (
     <Button
       needsNetwork
       label={form.lines.length > 0 ? t.send(won(returnRefund(order, form.lines).amount)) : t.chooseFirst}
       disabled={form.lines.length === 0 || !form.photos.ready}
-      onPress={() => form.send(order)}
+      onPress={form.send}
     />
   );
 
   return (
     <Screen title={t.title} footer={footer}>
-      <QueryView query={query}>
-        {(shown) =>
-          open ? (
-            <ReturnFields order={shown} form={form} />
-          ) : (
-            <EmptyState icon="cube-outline" title={t.closed} />
-          )
-        }
-      </QueryView>
+      {open ? (
+        <ReturnFields order={order} form={form} />
+      ) : (
+        <EmptyState icon="cube-outline" title={t.closed} />
+      )}
     </Screen>
   );
 }

@@ -55,7 +55,7 @@ export function ReturnFields({ order, form }: { order: Order; form: ReturnForm }
       </Card>
       <Card gap="md">
         <Section title={t.why}>
-          <RadioRows label={t.why} options={grounds} value={form.isFault(order)} onChange={form.setFault} />
+          <RadioRows label={t.why} options={grounds} value={form.isFault} onChange={form.setFault} />
         </Section>
         <FormText multiline control={form.control} name="reason" label={t.reason} />
         <PhotoRow label={common.optional(useShopText().photos)} uploads={form.photos} />

@@ -67,7 +67,14 @@ export function useOrderActions({ id, status, total }: Order) {
         await deliver.mutateAsync(input);
     },
     async withdrawReturn(returnId: string) {
-      if (await confirm({ title: t.returns.withdrawAsk, action: t.returns.withdraw, danger: true }))
+      if (
+        await confirm({
+          title: t.returns.withdrawAsk,
+          action: t.returns.withdraw,
+          cancel: t.returns.keep,
+          danger: true,
+        })
+      )
         await withdraw.mutateAsync({ params: { id: returnId } });
     },
     async buyAgain() {

@@ -128,6 +128,7 @@ export const en = {
     },
     answer: (note: string) => `Dodam: ${note}`,
     withdraw: 'Withdraw request',
+    keep: 'Keep request',
     withdrawAsk: 'Withdraw this return?',
   },
 };

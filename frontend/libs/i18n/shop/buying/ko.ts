@@ -128,6 +128,7 @@ export const ko: typeof en = {
     },
     answer: (note) => `도담: ${note}`,
     withdraw: '반품 철회',
+    keep: '신청 유지',
     withdrawAsk: '반품 신청을 철회할까요?',
   },
 };
