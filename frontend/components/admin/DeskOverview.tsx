@@ -1,11 +1,11 @@
 import type { DeskSummary } from '@dodam/domain/schemas/admin/desk';
-import { useWindowDimensions } from 'react-native';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Divider, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/textScale';
 import { useDeskText } from '@/libs/i18n/desk';
 import { useFormat } from '@/libs/i18n/format';
 
@@ -25,7 +25,7 @@ export function DeskOverview({ summary: { waiting, today }, tiles, onOpen }: Pro
   const t = useDeskText().home;
   const { won, number } = useFormat();
   // Larger text gets wider tiles, so that no word is broken.
-  const tile = { flexGrow: 1, flexShrink: 1, flexBasis: 130 * useWindowDimensions().fontScale };
+  const tile = { flexGrow: 1, flexShrink: 1, flexBasis: 130 * useTextScale() };
   return (
     <>
       <Section title={t.waiting}>

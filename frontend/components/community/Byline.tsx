@@ -19,16 +19,18 @@ export function Byline({ written: { author, createdAt, editedAt }, badge, childr
   return (
     <Row>
       <Avatar name={author.nickname} size={32} />
-      <Row grow wrap>
-        <Text variant="label" lines={1}>
-          {author.nickname}
+      <Row grow wrap justify="space-between">
+        <Row wrap style={{ flexShrink: 1 }}>
+          <Text variant="label" lines={1}>
+            {author.nickname}
+          </Text>
+          {badge}
+        </Row>
+        <Text variant="caption" color="muted">
+          {format.ago(createdAt)}
+          {editedAt && ` · ${edited}`}
         </Text>
-        {badge}
       </Row>
-      <Text variant="caption" color="muted">
-        {format.ago(createdAt)}
-        {editedAt && ` · ${edited}`}
-      </Text>
       {children}
     </Row>
   );

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/textScale';
 import { useAccountText } from '@/libs/i18n/account';
 import { useFamilyText } from '@/libs/i18n/family';
 import { useFormat } from '@/libs/i18n/format';
@@ -30,10 +31,11 @@ function CardNote({ child }: { child: Child }) {
 export function ChildTiles({ family, onOpen, onAdd }: Props) {
   const { add } = useAccountText().child;
   const format = useFormat();
+  const tile = { flexGrow: 1, flexShrink: 1, flexBasis: 104 * useTextScale() };
   return (
     <Row wrap align="stretch">
       {family.map((child) => (
-        <Card key={child.id} gap="none" onPress={() => onOpen(child.id)} style={styles.child}>
+        <Card key={child.id} gap="none" onPress={() => onOpen(child.id)} style={tile}>
           <Text variant="label">{format.childName(child)}</Text>
           <Text variant="small" color="muted">
             {format.age(child)}
@@ -41,7 +43,7 @@ export function ChildTiles({ family, onOpen, onAdd }: Props) {
           <CardNote child={child} />
         </Card>
       ))}
-      <Card label={add} onPress={onAdd} style={[styles.add, family.length === 0 && styles.child]}>
+      <Card label={add} onPress={onAdd} style={[styles.add, family.length === 0 && tile]}>
         <Icon name="add" size={24} />
         {family.length === 0 && (
           <Text variant="label" color="rose">
@@ -54,6 +56,5 @@ export function ChildTiles({ family, onOpen, onAdd }: Props) {
 }
 
 const styles = StyleSheet.create({
-  child: { flexGrow: 1, flexBasis: 104 },
   add: { minWidth: 64, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
 });

@@ -26,7 +26,7 @@ export function Banner({ tone = 'info', icon, title, action, children }: Props) 
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name={icon ?? icons[tone] ?? 'information-circle'} size={18} color={color} />
       <View style={styles.body}>
-        <Text variant="small" color={color}>
+        <Text variant="small" color={color} style={styles.words}>
           {title !== undefined && <Text weight="bold">{title} </Text>}
           {children}
         </Text>
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.field,
   },
+  words: { maxWidth: '100%' },
   body: { flex: 1, alignItems: 'flex-start' },
 });

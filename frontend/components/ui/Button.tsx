@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Action } from '@/libs/hooks/useAction';
 import { useOnline } from '@/libs/stores/connection';
@@ -21,7 +22,7 @@ interface Props {
   variant?: keyof typeof inks;
   icon?: IconName;
   small?: boolean;
-  /** Shares a row equally with its neighbors. */
+  /** Shares a `ButtonRow` with its neighbor. */
   grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -67,12 +68,10 @@ export function Button({
               style={styles.fill}
             />
           )}
-          <View style={styles.content}>
-            {running || busy ? (
-              <ActivityIndicator aria-hidden color={colors[ink]} />
-            ) : (
-              icon && <Icon name={icon} size={18} color={ink} />
-            )}
+          {(running || busy) && <ActivityIndicator aria-hidden color={colors[ink]} style={styles.fill} />}
+          {/* The words keep their room, so that no button moves while one of them works. */}
+          <View style={[styles.content, (running || busy) && styles.working]}>
+            {icon && <Icon name={icon} size={18} color={ink} />}
             <Text
               variant={compact ? 'label' : 'subheading'}
               weight={compact ? 'semibold' : 'bold'}
@@ -88,6 +87,11 @@ export function Button({
   );
 }
 
+/** Buttons that `grow`, side by side. Where a label needs more than its half, they stack. */
+export const ButtonRow = ({ children }: { children: ReactNode }) => (
+  <View style={styles.row}>{children}</View>
+);
+
 const outlined = { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.blush };
 
 const styles = StyleSheet.create({
@@ -101,8 +105,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   compact: { minHeight: sizes.target },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, minWidth: '48%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  working: { opacity: 0 },
   fill: { position: 'absolute', inset: 0, borderRadius: radius.field },
   primary: { backgroundColor: colors.coral, boxShadow: shadows.raised },
   secondary: outlined,

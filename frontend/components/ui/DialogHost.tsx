@@ -3,9 +3,8 @@ import { Dialog } from 'react-native-paper';
 import { useCommonText } from '@/libs/i18n/common';
 import { useDialog, type OpenQuestion } from '@/libs/stores/dialog';
 import { colors, gutter, radius, space } from '@/styles/theme';
-import { Button } from './Button';
+import { Button, ButtonRow } from './Button';
 import { AboveKeyboard } from './Keyboard';
-import { Row } from './Layout';
 import { Text } from './Text';
 
 function Question({ title, message, action, cancel, danger, answer }: OpenQuestion) {
@@ -25,7 +24,7 @@ function Question({ title, message, action, cancel, danger, answer }: OpenQuesti
               {title}
             </Text>
             {message ? <Text color="muted">{message}</Text> : null}
-            <Row align="stretch">
+            <ButtonRow>
               <Button grow small variant="secondary" label={cancel ?? t.cancel} onPress={backOut} />
               <Button
                 grow
@@ -34,7 +33,7 @@ function Question({ title, message, action, cancel, danger, answer }: OpenQuesti
                 label={action}
                 onPress={() => answer(true)}
               />
-            </Row>
+            </ButtonRow>
           </ScrollView>
         </Dialog>
       </AboveKeyboard>

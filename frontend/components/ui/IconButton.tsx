@@ -30,12 +30,12 @@ export function IconButton({
       label={clsx(label, count > 0 && `(${count})`)}
       onPress={onPress}
       disabled={disabled}
-      style={styles.button}
+      style={[styles.button, { paddingLeft: (sizes.target - size) / 2 }]}
     >
       <Icon name={icon} size={size} color={disabled ? 'faint' : color} />
       {count > 0 && (
         <View aria-hidden style={styles.count}>
-          <Text variant="caption" weight="bold" color="card" lines={1}>
+          <Text variant="caption" weight="bold" color="card" lines={1} maxFontSizeMultiplier={1.3}>
             {count > 99 ? '99+' : count}
           </Text>
         </View>
@@ -45,11 +45,12 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.target, height: sizes.target, alignItems: 'center', justifyContent: 'center' },
+  button: { minWidth: sizes.target, minHeight: sizes.target, flexDirection: 'row', alignItems: 'center' },
+  // It overlaps the icon's corner only, so a long or large number widens the button and hides nothing.
   count: {
-    position: 'absolute',
-    top: 3,
-    right: 1,
+    alignSelf: 'flex-start',
+    marginTop: 3,
+    marginLeft: -8,
     minWidth: 17,
     alignItems: 'center',
     paddingHorizontal: 4,

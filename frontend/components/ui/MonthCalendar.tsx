@@ -84,7 +84,7 @@ export function MonthCalendar({ selected, onPick, dots, min, max, onMonth }: Pro
       <Row aria-hidden gap="none">
         {[0, 1, 2, 3, 4, 5, 6].map((weekday) => (
           <Text key={weekday} grow align="center" variant="caption" color="muted">
-            {format.weekdayName(weekday)}
+            {format.weekdayName(weekday).charAt(0)}
           </Text>
         ))}
       </Row>

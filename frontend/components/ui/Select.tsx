@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
-import { StyleSheet } from 'react-native';
-import { colors, fieldBox, typography } from '@/styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, fieldBox, space, typography } from '@/styles/theme';
 import { Field, type FieldProps } from './Field';
 
 interface Props<Value> extends FieldProps {
@@ -18,24 +18,33 @@ export function Select<Value extends string | number>({ options, value, onChange
   }
   return (
     <Field {...field}>
-      <Picker
-        accessibilityLabel={field.label}
-        selectedValue={value}
-        onValueChange={choose}
-        style={styles.picker}
-        itemStyle={styles.wheel}
-      >
-        {options.map((option) => (
-          <Picker.Item key={option.value} {...option} />
-        ))}
-      </Picker>
+      <View style={styles.box}>
+        <Picker
+          accessibilityLabel={field.label}
+          selectedValue={value}
+          onValueChange={choose}
+          style={styles.picker}
+          itemStyle={styles.wheel}
+        >
+          {options.map((option) => (
+            <Picker.Item key={option.value} {...option} />
+          ))}
+        </Picker>
+      </View>
     </Field>
   );
 }
 
-const { flexDirection, alignItems, gap, ...box } = fieldBox;
-
 const styles = StyleSheet.create({
-  picker: { ...box, ...typography.large, color: colors.text },
+  // The box is ours, since a browser draws its arrow against the picker's own edge.
+  box: { ...fieldBox, alignItems: 'stretch', paddingHorizontal: space.sm },
+  picker: {
+    ...typography.large,
+    flex: 1,
+    minWidth: 0,
+    borderWidth: 0,
+    color: colors.text,
+    backgroundColor: colors.card,
+  },
   wheel: { ...typography.large, height: 132, color: colors.text },
 });

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: colors.blush, backgroundColor: colors.card },
   tabs: { flexDirection: 'row' },
   // Equal in width, until large text makes one label need more.
-  tab: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 2, paddingVertical: space.sm },
 });

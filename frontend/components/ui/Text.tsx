@@ -4,7 +4,7 @@ import { colors, fonts, typography, type Color } from '@/styles/theme';
 
 interface Props extends Pick<
   TextProps,
-  'selectable' | 'role' | 'aria-label' | 'aria-live' | 'aria-hidden' | 'testID'
+  'selectable' | 'maxFontSizeMultiplier' | 'role' | 'aria-label' | 'aria-live' | 'aria-hidden' | 'testID'
 > {
   variant?: keyof typeof typography;
   color?: Color;

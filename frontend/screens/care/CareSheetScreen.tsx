@@ -3,10 +3,9 @@ import { Fact } from '@/components/care/Fact';
 import { ChildCard, isUnread } from '@/components/care/session/ChildCard';
 import { PhoneFact } from '@/components/care/session/PhoneFact';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { CardSkeletons } from '@/components/ui/Skeleton';
@@ -67,12 +66,12 @@ export default function CareSheetScreen({ route, navigation }: ScreenProps<'Care
       title={t.title}
       offlineNote={sheet ? t.offline : ''}
       footer={
-        <Row align="stretch">
+        <ButtonRow>
           <Button grow variant="danger" icon="call" label={t.emergency} onPress={() => dial(EMERGENCY)} />
           {sheet?.side === 'caregiver' && sheet.children.some(isUnread) && (
             <Button grow needsNetwork label={t.confirm} onPress={() => confirmRead(sheet)} />
           )}
-        </Row>
+        </ButtonRow>
       }
     >
       {sheet ? (

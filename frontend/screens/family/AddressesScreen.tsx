@@ -2,10 +2,9 @@ import type { Address } from '@dodam/domain/schemas/account/addresses';
 import { useState } from 'react';
 import { AddressLines } from '@/components/account/AddressLines';
 import { AddressSheet } from '@/components/account/AddressSheet';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useAddresses, useSaveAddress } from '@/libs/hooks/account/useAddresses';
@@ -48,7 +47,7 @@ export default function AddressesScreen() {
             items.map((address) => (
               <Card key={address.id}>
                 <AddressLines address={address} />
-                <Row>
+                <ButtonRow>
                   <Button
                     grow
                     small
@@ -65,7 +64,7 @@ export default function AddressesScreen() {
                     label={common.delete}
                     onPress={() => remove(address)}
                   />
-                </Row>
+                </ButtonRow>
               </Card>
             ))
           )

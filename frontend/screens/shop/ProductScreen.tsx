@@ -8,9 +8,9 @@ import { ProductFacts } from '@/components/shop/product/ProductFacts';
 import { ProductSummary } from '@/components/shop/product/ProductSummary';
 import { RestockButton } from '@/components/shop/product/RestockButton';
 import { ReviewsPreview } from '@/components/shop/product/ReviewsPreview';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Divider, Row } from '@/components/ui/Layout';
+import { Divider } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { hasCode } from '@/libs/api/errors';
@@ -75,7 +75,7 @@ function ProductPage({
     />
   );
   const buttons = (
-    <Row align="stretch">
+    <ButtonRow>
       <Button
         grow
         needsNetwork
@@ -85,7 +85,7 @@ function ProductPage({
         onPress={() => purchase.start('add')}
       />
       <Button grow needsNetwork label={t.product.buyNow} onPress={() => purchase.start('buy')} />
-    </Row>
+    </ButtonRow>
   );
 
   return (

@@ -2,8 +2,7 @@ import { isActive } from '@dodam/domain/rules/care/bookingMoves';
 import { timeObstacle } from '@dodam/domain/rules/care/bookingTimes';
 import type { Booking } from '@dodam/domain/schemas/care/bookings';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { Section } from '@/components/ui/Section';
 import { dial } from '@/libs/device/phone';
@@ -29,7 +28,7 @@ export function ContactButtons({
   // A move that waits for this person is the main button.
   const main = view.actions.every(isExit) && isActive(view.booking);
   return (
-    <Row align="stretch">
+    <ButtonRow>
       {phone && (
         <Button
           grow
@@ -48,7 +47,7 @@ export function ContactButtons({
         label={unread > 0 ? t.messages.openUnread(unread) : t.messages.open}
         onPress={onMessage}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -67,7 +66,7 @@ export function NextSteps({ view: { booking, side, now }, alsoAsked, onAskOthers
   const done = status === 'completed';
   const sameTime = !done && endReason === 'payment_failed' && !timeObstacle(booking, now);
   return (
-    <Row align="stretch">
+    <ButtonRow>
       {stillWorks(booking) && (
         <Button
           grow
@@ -79,7 +78,7 @@ export function NextSteps({ view: { booking, side, now }, alsoAsked, onAskOthers
         />
       )}
       {!done && !sameTime && <Button grow small needsNetwork label={t.askOthers} onPress={onAskOthers} />}
-    </Row>
+    </ButtonRow>
   );
 }
 

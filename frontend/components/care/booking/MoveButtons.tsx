@@ -1,6 +1,5 @@
 import type { BookingAction } from '@dodam/domain/rules/care/bookingMoves';
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import type { BookingMoves } from '@/libs/hooks/care/useBookingMoves';
 import type { BookingView } from '@/libs/hooks/care/useBookingView';
 import { useBookingText } from '@/libs/i18n/care';
@@ -20,7 +19,7 @@ export function MoveButtons({ view, moves, actions, small }: Props) {
   if (actions.length === 0) return null;
   const run = moves.of(view);
   return (
-    <Row align="stretch">
+    <ButtonRow>
       {[...actions].reverse().map((action) => (
         <Button
           key={action}
@@ -32,6 +31,6 @@ export function MoveButtons({ view, moves, actions, small }: Props) {
           onPress={run[action]}
         />
       ))}
-    </Row>
+    </ButtonRow>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { FormNumber } from '@/components/ui/Form';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/textScale';
 import type { OfferValues } from '@/libs/hooks/care/caregiver/offer';
 import { useCaregiverText } from '@/libs/i18n/caregiver';
 import { useFormat } from '@/libs/i18n/format';
@@ -16,9 +17,10 @@ export function RateField() {
   const format = useFormat();
   const { control } = useFormContext<OfferValues>();
   const rate = applicationInput.shape.hourlyRate.safeParse(useWatch({ control, name: 'hourlyRate' })).data;
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: 130 * useTextScale() };
   return (
-    <Row gap="md" align="stretch">
-      <Stack grow>
+    <Row gap="md" align="stretch" wrap>
+      <Stack style={half}>
         <FormNumber
           control={control}
           name="hourlyRate"
@@ -26,7 +28,7 @@ export function RateField() {
           hint={t.rateRange(format.won(MIN_HOURLY_RATE), format.won(MAX_HOURLY_RATE))}
         />
       </Stack>
-      <Stack gap="none" justify="center" aria-live="polite" style={styles.takeHome}>
+      <Stack gap="none" justify="center" aria-live="polite" style={[half, styles.takeHome]}>
         <Text variant="small" color="good">
           {t.takeHome}
         </Text>
@@ -42,5 +44,5 @@ export function RateField() {
 }
 
 const styles = StyleSheet.create({
-  takeHome: { width: '44%', padding: space.md, borderRadius: radius.field, backgroundColor: tones.good.fill },
+  takeHome: { padding: space.md, borderRadius: radius.field, backgroundColor: tones.good.fill },
 });

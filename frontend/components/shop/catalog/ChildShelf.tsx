@@ -2,6 +2,7 @@ import type { Product, Shelf } from '@dodam/domain/schemas/shop/products';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/textScale';
 import { useCommonText } from '@/libs/i18n/common';
 import { useFormat } from '@/libs/i18n/format';
 import { useShopText } from '@/libs/i18n/shop/browsing';
@@ -19,7 +20,7 @@ export function ChildShelf({ shelf: { childName, reason, products }, onOpen, onS
   const { seeAll } = useCommonText();
   const format = useFormat();
   // A little of the third card shows, which says that the row scrolls.
-  const width = useCardWidth() - space.lg;
+  const width = (useCardWidth() - space.lg) * Math.min(2, useTextScale());
   const [age, why] =
     reason.kind === 'pregnancy'
       ? [t.week(reason.week), t.whyWeek(reason.week)]

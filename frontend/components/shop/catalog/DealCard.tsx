@@ -9,6 +9,7 @@ import { Picture } from '@/components/ui/Picture';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLargeText } from '@/components/ui/textScale';
 import { useContentWidth } from '@/libs/hooks/shop/useContentWidth';
 import type { DealReminders } from '@/libs/hooks/shop/useDeals';
 import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
@@ -27,11 +28,13 @@ export function DealCard({ deal, onOpen }: Props) {
   const format = useFormat();
   const { product } = deal;
   const left = product.stock > 0 ? t.left(format.number(product.stock)) : t.soldOut;
+  const stacked = useLargeText();
+  const Layout = stacked ? Stack : Row;
   return (
     <Card tone="brand" onPress={() => onOpen(product)} style={styles.card}>
-      <Row gap="md">
+      <Layout gap="md">
         <Picture url={product.images[0]} width={Math.round(useContentWidth() * 0.31)} />
-        <Stack gap="xs" grow>
+        <Stack gap="xs" grow={!stacked}>
           <Badge onTint icon="time-outline">
             <Countdown until={deal.endsAt} wording={t.deals.endsIn} />
           </Badge>
@@ -44,7 +47,7 @@ export function DealCard({ deal, onOpen }: Props) {
             {left} · {t.deals.limit(deal.perUserLimit)}
           </Text>
         </Stack>
-      </Row>
+      </Layout>
     </Card>
   );
 }

@@ -1,7 +1,6 @@
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SwitchRow } from '@/components/ui/Choices';
-import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Overlay';
 import { Section } from '@/components/ui/Section';
 import type { SearchFilters, SearchState } from '@/libs/hooks/shop/useSearchFilters';
@@ -91,10 +90,10 @@ export function FilterSheet({
         value={filters.inStock ?? false}
         onChange={(inStock) => change({ inStock })}
       />
-      <Row align="stretch">
+      <ButtonRow>
         <Button grow variant="secondary" label={t.reset} onPress={reset} />
         <Button grow label={t.apply} onPress={onClose} />
-      </Row>
+      </ButtonRow>
     </Sheet>
   );
 }

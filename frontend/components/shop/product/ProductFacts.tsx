@@ -1,10 +1,10 @@
 import { FAULT_MONTHS, RETURN_DAYS } from '@dodam/domain/rules/shop/returns';
 import type { Product } from '@dodam/domain/schemas/shop/products';
-import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/textScale';
 import { useGoodsText } from '@/libs/hooks/shop/useGoodsText';
 import { useFormat } from '@/libs/i18n/format';
 import { useShopText } from '@/libs/i18n/shop/browsing';
@@ -14,6 +14,7 @@ export function ProductFacts({ product }: { product: Product }) {
   const format = useFormat();
   const goods = useGoodsText();
   const { ageMinMonths, ageMaxMonths, allergens } = product;
+  const scale = useTextScale();
   const passages = [
     { title: t.whyPicked, body: goods.pick(product.pickReason, product.pickReasonEn) },
     { title: t.sellerNotes, body: goods.pick(product.description, product.descriptionEn) },
@@ -37,11 +38,11 @@ export function ProductFacts({ product }: { product: Product }) {
       <Section title={t.facts}>
         <Card>
           {facts.map(([label, value]) => (
-            <Row key={label} align="flex-start">
-              <Text color="muted" style={styles.label}>
+            <Row key={label} align="flex-start" wrap>
+              <Text color="muted" style={{ width: 88 * scale }}>
                 {label}
               </Text>
-              <Text grow selectable>
+              <Text selectable style={{ flexGrow: 1, flexBasis: 120 * scale }}>
                 {value ?? t.notStated}
               </Text>
             </Row>
@@ -51,5 +52,3 @@ export function ProductFacts({ product }: { product: Product }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ label: { width: '32%' } });

@@ -60,5 +60,7 @@ export const en = {
   payouts: 'Weekly payouts',
   noPayouts: 'No payouts here',
   attempts: (count: number) => `Tries: ${count}`,
+  payoutSent: 'Payout sent',
+  payoutRefused: 'It failed again. Ask the caregiver to check their payout account.',
   retry: 'Retry now',
 };

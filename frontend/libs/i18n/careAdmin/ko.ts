@@ -62,5 +62,7 @@ export const ko: typeof en = {
   payouts: '주간 정산',
   noPayouts: '해당하는 정산이 없어요',
   attempts: (count) => `시도 ${count}회`,
+  payoutSent: '정산금을 보냈어요',
+  payoutRefused: '이번에도 실패했어요. 시터에게 정산 계좌를 확인해 달라고 해 주세요.',
   retry: '지금 다시 보내기',
 };

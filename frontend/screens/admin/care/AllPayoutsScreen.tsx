@@ -13,6 +13,7 @@ import { useAllPayouts, useRetryPayout } from '@/libs/hooks/care/caregiver/useOp
 import { useCareAdminText } from '@/libs/i18n/careAdmin';
 import { useEarningsText } from '@/libs/i18n/earnings';
 import { useFormat } from '@/libs/i18n/format';
+import { toast, toastSetback } from '@/libs/utils/toast';
 
 export default function AllPayoutsScreen({ route }: ScreenProps<'AdminPayouts'>) {
   const t = useCareAdminText();
@@ -20,6 +21,13 @@ export default function AllPayoutsScreen({ route }: ScreenProps<'AdminPayouts'>)
   const format = useFormat();
   const [status, setStatus] = useState(payoutStatuses.find((one) => one === route.params?.status));
   const retry = useRetryPayout();
+
+  async function sendAgain(id: string) {
+    const payout = await retry.mutateAsync({ params: { id } });
+    if (payout.status === 'paid') toast(t.payoutSent);
+    else toastSetback(t.payoutRefused);
+  }
+
   return (
     <Screen wide title={t.payouts} scroll={false}>
       <EndlessList
@@ -34,7 +42,7 @@ export default function AllPayoutsScreen({ route }: ScreenProps<'AdminPayouts'>)
         }
         keyOf={({ id }) => id}
         renderItem={(one) => (
-          <Card gap="xs">
+          <Card>
             <Row justify="space-between" wrap>
               <Text variant="subheading">{one.nickname}</Text>
               <PayoutAmount payout={one} />
@@ -52,7 +60,7 @@ export default function AllPayoutsScreen({ route }: ScreenProps<'AdminPayouts'>)
                 variant="secondary"
                 label={t.retry}
                 spoken={`${t.retry}: ${one.nickname}`}
-                onPress={() => retry.mutateAsync({ params: { id: one.id } })}
+                onPress={() => sendAgain(one.id)}
               />
             )}
           </Card>

@@ -7,9 +7,9 @@ import { DecisionSheet } from '@/components/admin/care/DecisionSheet';
 import { ProblemCard } from '@/components/admin/care/ProblemCard';
 import { History } from '@/components/care/booking/BookingFacts';
 import { AmountRow } from '@/components/ui/AmountRow';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Stack } from '@/components/ui/Layout';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -37,7 +37,7 @@ export default function AnyBookingScreen({ navigation, route }: ScreenProps<'Adm
       footer={
         open.length > 0 && (
           <Stack gap="sm">
-            <Row>
+            <ButtonRow>
               {open
                 .filter((one) => one !== 'settle')
                 .map((one) => (
@@ -51,7 +51,7 @@ export default function AnyBookingScreen({ navigation, route }: ScreenProps<'Adm
                     onPress={() => setDecision(one)}
                   />
                 ))}
-            </Row>
+            </ButtonRow>
             {open.includes('settle') && (
               <Button needsNetwork label={decide.settle.title} onPress={() => setDecision('settle')} />
             )}

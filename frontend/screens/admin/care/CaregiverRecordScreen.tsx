@@ -8,8 +8,7 @@ import { ReasonSheet } from '@/components/admin/ReasonSheet';
 import { ApplicationFacts } from '@/components/care/caregiver/ApplicationFacts';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { MenuCard, MenuRow } from '@/components/ui/Menu';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -50,7 +49,7 @@ export default function CaregiverRecordScreen({ navigation, route }: ScreenProps
       title={t.title}
       footer={
         moves.length > 0 && (
-          <Row>
+          <ButtonRow>
             {moves
               .filter((move) => move === 'reject' || move === 'suspend')
               .map((move) => (
@@ -72,7 +71,7 @@ export default function CaregiverRecordScreen({ navigation, route }: ScreenProps
                 onPress={approve}
               />
             )}
-          </Row>
+          </ButtonRow>
         )
       }
     >

@@ -3,9 +3,8 @@ import type { CaregiverRecord } from '@dodam/domain/schemas/care/applications';
 import { FormProvider } from 'react-hook-form';
 import { applicationSteps } from '@/components/care/caregiver/ApplicationSteps';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Layout';
 import { StepIndicator } from '@/components/ui/Progress';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -37,14 +36,14 @@ function ApplicationForm({ profile, draft, onSent }: Props) {
       footer={
         <>
           {application.filesWaiting && <Banner tone="error">{t.apply.filesWaiting}</Banner>}
-          <Row>
+          <ButtonRow>
             {step > 0 && <Button variant="secondary" label={t.apply.previous} onPress={application.back} />}
             {step < steps - 1 ? (
               <Button grow label={common.next} onPress={application.next} />
             ) : (
               <Button grow needsNetwork label={t.apply.submit} onPress={application.submit} />
             )}
-          </Row>
+          </ButtonRow>
         </>
       }
     >

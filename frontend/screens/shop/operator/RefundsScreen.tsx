@@ -1,7 +1,7 @@
 import type { OwedRefund } from '@dodam/domain/schemas/money/payments';
 import { clsx } from 'clsx';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EndlessList } from '@/components/ui/EndlessList';
@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useOwedRefunds, useRetryRefund } from '@/libs/hooks/shop/useFulfilment';
 import { useFormat } from '@/libs/i18n/format';
 import { useShopOperatorText } from '@/libs/i18n/shop/operator';
-import { toast } from '@/libs/utils/toast';
+import { toast, toastSetback } from '@/libs/utils/toast';
 
 export default function RefundsScreen({ navigation }: ScreenProps<'AdminRefunds'>) {
   const { refunds: t } = useShopOperatorText();
@@ -20,7 +20,8 @@ export default function RefundsScreen({ navigation }: ScreenProps<'AdminRefunds'
 
   async function sendAgain(id: string) {
     const { status } = await retry({ params: { id } });
-    toast(status === 'paid' ? t.paid : t.stillOwed);
+    if (status === 'paid') toast(t.paid);
+    else toastSetback(t.stillOwed);
   }
 
   const renderItem = ({ id, amount, subjectType, subjectId, failures, createdAt, retryAt }: OwedRefund) => (
@@ -39,7 +40,7 @@ export default function RefundsScreen({ navigation }: ScreenProps<'AdminRefunds'
           retryAt && `· ${t.nextTry(format.dateTime(retryAt))}`,
         )}
       </Text>
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           grow
           small
@@ -50,7 +51,7 @@ export default function RefundsScreen({ navigation }: ScreenProps<'AdminRefunds'
           }
         />
         <Button grow small needsNetwork label={t.retry} onPress={() => sendAgain(id)} />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 
