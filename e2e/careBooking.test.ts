@@ -34,7 +34,7 @@ test('acceptance check 9: two hours ahead is rejected, and tomorrow is estimated
   const parent = await demo.member();
   const page = await demo.open(parent);
   await tap(page, 'Care', 'tab');
-  await tap(page, /Sunny/);
+  await tap(page, /Sunny.*Every day 08:00–22:00/);
   await tap(page, /^Request$/);
   await tap(page, 'Add a child');
   await fill(page, 'Name or nickname', 'Haru');
@@ -125,6 +125,30 @@ test('a no-show is reported, disputed and handed to the operator', async () => {
   expect(await text(home, 'I rang the bell').count()).toBe(0);
 });
 
+test('a session that was never started is confirmed by the parent, and its review can be reported', async () => {
+  const { parent, caregiver, booking, path } = await acceptedBooking('Areum');
+  await demo.moveClock(booking.endAt);
+  const page = await demo.open(parent, { path });
+  await tap(page, 'Care took place');
+  await see(page, 'The booking is completed, and Areum is paid.');
+  await shoot(page, 'care-confirm');
+  await tap(page, 'Care took place');
+  await see(page, 'Confirmed by the parent');
+  await shoot(page, 'care-confirmed');
+  expect((await caregiver.get('/earnings')).pending).toBe(40_500);
+
+  await parent.post('/reviews', { bookingId: booking.id, rating: 5, text: 'She lives at 3 Other-ro' });
+  const reader = await demo.open(await demo.member(), { path: `/caregivers/${caregiver.id}` });
+  await tap(reader, /^More for/);
+  await tap(reader, 'Report review');
+  await tap(reader, 'Shares private information', 'radio');
+  await tap(reader, 'Send report');
+  await see(reader, 'We will look into it.');
+  expect((await (await demo.operator()).get('/admin/reports')).items).toMatchObject([
+    { targetType: 'review' },
+  ]);
+});
+
 test('after a declined payment the parent asks again, and after a decline asks someone else', async () => {
   await approvedCaregiver(demo, 'Bora');
   const caregiver = await approvedCaregiver(demo, 'Nuri');
@@ -178,4 +202,51 @@ test('a caregiver is saved and found by the filter and from My; blocking takes t
   await tap(page, 'Block Sol');
   await tap(page, /^Block$/);
   await see(page, 'No saved caregivers yet');
+});
+
+/** Runs in the page: doubles the text, the header's too when it is drawn anew. Icons keep their size. */
+function doubleText() {
+  const sizes = [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
+    .map((node) => ({ node, style: getComputedStyle(node) }))
+    .filter(({ style }) => !/ionicons/i.test(style.fontFamily))
+    .map(({ node, style }) => [node, parseFloat(style.fontSize), parseFloat(style.lineHeight)] as const);
+  for (const [node, size, line] of sizes)
+    Object.assign(node.style, { fontSize: `${2 * size}px`, lineHeight: `${2 * line}px` });
+  document.styleSheets[0].insertRule(
+    'header h1 { font-size: 40px !important; line-height: 56px !important }',
+  );
+}
+
+/** Runs in the page: the words that break across lines, or leave their button or the screen. */
+function spoiledWords() {
+  const spoiled: string[] = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const node = texts.currentNode as Text;
+    const room = (node.parentElement!.closest('button') ?? document.body).getBoundingClientRect();
+    for (const { 0: word, index } of node.data.matchAll(/[a-z]+/gi)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const [box, ...rest] = [...range.getClientRects()].filter(({ width }) => width > 1);
+      if (box && (rest.length > 0 || box.right > room.right + 1)) spoiled.push(word);
+    }
+  }
+  return spoiled;
+}
+
+test('on a narrow phone with doubled text, a profile, its calendar and a booking keep their words whole', async () => {
+  const { parent, caregiver, path } = await acceptedBooking('Sena');
+  await caregiver.post(`${path}/messages`, { body: 'Hello' });
+  const page = await demo.open(parent, { path, viewport: { width: 320, height: 640 } });
+  await control(page, 'Message (1)').waitFor();
+  await page.evaluate(doubleText);
+  await expect.poll(() => page.evaluate(spoiledWords)).toEqual([]);
+
+  await demo.visit(page, `/caregivers/${caregiver.id}`);
+  await tap(page, 'Calendar');
+  await control(page, 'Next month').waitFor();
+  await page.evaluate(doubleText);
+  await expect.poll(() => page.evaluate(spoiledWords)).toEqual([]);
+  await shoot(page, 'care-large-text');
 });

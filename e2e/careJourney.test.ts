@@ -124,6 +124,12 @@ test.for(languages)(
     await demo.moveClock(plus(startAt, HOUR));
     await press(away, session.log.add(session.log.buttons.meal));
     await see(home, session.log.entries.meal);
+    await press(away, session.log.add(session.log.buttons.diaper));
+    await see(home, session.log.entries.diaper);
+    await see(away, session.log.entries.diaper);
+    await press(away, session.log.takeBack);
+    await press(away, session.log.remove.action);
+    await gone(home, session.log.entries.diaper);
     await press(away, session.log.withNote);
     await tap(away, session.log.buttons.play, 'radio');
     await fill(away, new RegExp(`^${session.log.note}$`), 'Built a tower');

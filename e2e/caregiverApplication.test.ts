@@ -172,3 +172,26 @@ test('a suspension refunds the coming booking, tells the caregiver why, and can 
   await tap(operator, 'Lift suspension');
   await control(operator, /^Suspend$/).waitFor();
 });
+
+test('a certificate sent as a PDF opens for the operator in a tab of its own', async () => {
+  const nari = await applicant(demo, 'Nari');
+  const page = await demo.open(await demo.operator());
+  const pdf = await page.pdf();
+  const form = new FormData();
+  form.append('file', new Blob([pdf]), '자격증.pdf');
+  const { url } = await nari.post('/uploads?purpose=certificate', form);
+  await nari.post('/caregiver/application', {
+    ...(await nari.get('/caregiver/profile')).profile,
+    certUrls: [url],
+    payoutAccount: { bank: 'Example Bank', number: '110-000-001234', holder: 'Kim Sunny' },
+  });
+  await demo.visit(page, `/admin/caregivers/${nari.id}`);
+  const opened = page.context().waitForEvent('page');
+  await tap(page, 'Open Certificate 1');
+  const tab = await opened;
+  await tab.waitForURL(/^blob:/);
+  await tab.waitForTimeout(2000);
+  await shoot(tab, 'pdf');
+  const size = await page.evaluate(async (address) => (await (await fetch(address)).blob()).size, tab.url());
+  expect(size).toBe(pdf.length);
+});

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { control, gone, see, shoot, tap, useDemo } from './support/app';
+import { control, fill, gone, see, shoot, tap, useDemo } from './support/app';
 import { HOUR, MINUTE, shopOf, totals } from './support/shop';
 
 const demo = useDemo('--empty');
@@ -193,4 +193,35 @@ test('a sold-out line is flagged and left out, and the rest is bought', async ()
   await tap(page, 'Pay ₩22,000');
   await see(page, 'We are packing it');
   expect((await buyer.get('/cart')).lines).toMatchObject([{ productId: soldOut.id, restockAlert: true }]);
+});
+
+test('a first address is added inside Checkout, and the unpaid order is dropped', async () => {
+  const [product, buyer] = await Promise.all([shop.product(), demo.member()]);
+  await buyer.delete(`/me/addresses/${buyer.addressId}`);
+  const page = await demo.open(buyer, { path: `/checkout?productId=${product.id}` });
+  await see(page, 'Add a delivery address to pay.');
+  await tap(page, 'Add an address');
+  await fill(page, 'Recipient', 'Grandma');
+  await fill(page, 'Phone number', '+82 10.2222.3333');
+  await fill(page, 'Postcode', '0402');
+  await fill(page, 'Street address', '7 Other-ro');
+  await tap(page, /^Save$/);
+  await see(page, 'A postcode has five digits.');
+  await shoot(page, 'checkout-address');
+  await fill(page, 'Postcode', '04021');
+  await tap(page, /^Save$/);
+  await see(page, '04021 · 010-2222-3333');
+  await tap(page, 'Test card (declines)', 'radio');
+  await tap(page, 'Pay ₩28,000');
+  await see(page, 'Your card was declined');
+
+  await demo.visit(page, '/orders');
+  await tap(page, /Awaiting payment/);
+  await see(page, '7 Other-ro');
+  await tap(page, 'Drop order');
+  await see(page, 'we stop holding the items');
+  await tap(page, 'Drop order');
+  await see(page, 'Dropped before payment. Nothing was charged.');
+  await shoot(page, 'order-dropped');
+  expect(await shop.stockOf(product.id)).toBe(10);
 });

@@ -126,3 +126,61 @@ test('a recall stops the sale and shows on the order', async () => {
   await control(phone, product.title).click();
   await see(phone, 'This product is no longer sold');
 });
+
+async function deliveredOrder() {
+  const [product, buyer] = await Promise.all([shop.product(), demo.member()]);
+  const order = await shop.paidOrder(buyer, product.id);
+  await shop.ship(order.id);
+  await buyer.post(`/orders/${order.id}/deliver`, {});
+  return { product, buyer, order };
+}
+
+test('a return is withdrawn, asked for again, and declined with a reason', async () => {
+  const { buyer, order } = await deliveredOrder();
+  const page = await demo.open(buyer, { path: `/orders/${order.id}` });
+  async function askReturn(reason: string) {
+    await tap(page, 'Return items');
+    await fill(page, 'Tell us what happened', reason);
+    await tap(page, 'Request return · ₩28,000');
+    await see(page, 'Return requested');
+  }
+  await askReturn('Too small');
+  await tap(page, 'Withdraw request');
+  await see(page, 'Withdraw this return?');
+  await shoot(page, 'return-withdraw');
+  await tap(page, 'Withdraw request');
+  await see(page, 'Return withdrawn');
+  await askReturn('We have two now');
+
+  const desk = await demo.open(await demo.operator(), { path: '/admin/returns' });
+  await tap(desk, /^Decline$/);
+  await fill(desk, 'Reason', 'It has been used.');
+  await shoot(desk, 'return-decline');
+  await tap(desk, /^Decline$/);
+  await see(desk, 'No returns here');
+  await page.reload();
+  await see(page, 'Dodam: It has been used.');
+  await shoot(page, 'return-declined');
+  expect((await buyer.get(`/orders/${order.id}`)).refunds).toEqual([]);
+});
+
+test('a reported review reaches the operator, who removes it', async () => {
+  const { product, buyer } = await deliveredOrder();
+  await buyer.put(`/products/${product.id}/review`, { rating: 1, text: 'Cheaper at my shop' });
+  const page = await demo.open(await demo.member(), { path: `/products/${product.id}` });
+  await tap(page, /^More for/);
+  await tap(page, 'Report review');
+  await tap(page, 'Spam or advertising', 'radio');
+  await shoot(page, 'review-report');
+  await tap(page, 'Send report');
+  await see(page, 'We will look into it.');
+
+  const desk = await demo.open(await demo.operator(), { path: '/admin/reports' });
+  await see(desk, 'Cheaper at my shop');
+  await shoot(desk, 'review-reported');
+  await tap(desk, 'Remove');
+  await see(desk, 'Remove this for good?');
+  await tap(desk, 'Remove');
+  await see(desk, 'No reports here');
+  expect((await buyer.get(`/products/${product.id}/reviews`)).items).toEqual([]);
+});
