@@ -190,8 +190,6 @@ test('a certificate sent as a PDF opens for the operator in a tab of its own', a
   await tap(page, 'Open Certificate 1');
   const tab = await opened;
   await tab.waitForURL(/^blob:/);
-  await tab.waitForTimeout(2000);
-  await shoot(tab, 'pdf');
   const size = await page.evaluate(async (address) => (await (await fetch(address)).blob()).size, tab.url());
   expect(size).toBe(pdf.length);
 });
