@@ -30,7 +30,7 @@ async function stagePaths(api: ReturnType<typeof apiAt>) {
   return { parent, paths: ['/', `/products/${productId}`, '/care', `/bookings/${booking.id}`, '/my'] };
 }
 
-const [{ origin, stop }, browser] = await Promise.all([startDemo(), launchChromium()]);
+const [{ origin, stop }, browser] = await Promise.all([startDemo(['--memory']), launchChromium()]);
 try {
   const { parent, paths } = await stagePaths(apiAt(origin));
   const localStorage = storedSignIn(await parent.session());

@@ -1,9 +1,10 @@
 import { mkdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core';
-import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, inject } from 'vitest';
 import { launchChromium } from '../../scripts/chromium.mjs';
 import { apiAt, type Person } from './api';
+import { seededData } from './seeded';
 import { startDemo } from './server';
 
 const results = fileURLToPath(new URL('../../test-results', import.meta.url));
@@ -90,7 +91,8 @@ export function useDemo(...flags: string[]) {
   const demo = phones as typeof phones & { origin: string } & ReturnType<typeof apiAt>;
 
   beforeAll(async () => {
-    [server, browser] = await Promise.all([startDemo(flags), launchChromium()]);
+    const data = await seededData(inject('demos'), flags);
+    [server, browser] = await Promise.all([startDemo(['--data', data, ...flags]), launchChromium()]);
     Object.assign(demo, { origin: server.origin }, apiAt(server.origin));
   });
 

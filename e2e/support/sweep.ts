@@ -55,6 +55,8 @@ async function inspect(page: Page, name: string): Promise<string[]> {
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
       .exclude('iframe')
+      // Describing every node that passes takes longer than checking it.
+      .options({ resultTypes: ['violations'] })
       .withTags(WCAG_AA)
       .analyze();
     faults.push(...violations.map(({ id, nodes }) => `${width}: ${id} ${nodes[0].html.slice(0, 160)}`));
