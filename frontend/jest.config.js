@@ -16,5 +16,4 @@ const project = (platform) => {
   };
 };
 
-// The app polls and counts down for as long as it runs, so its timers outlive the last test.
-module.exports = { forceExit: true, testTimeout: 120_000, projects: ['ios', 'android'].map(project) };
+module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(project) };

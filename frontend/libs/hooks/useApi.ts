@@ -1,5 +1,5 @@
 import type { Endpoint } from '@dodam/domain/endpoints/endpoint';
-import { MINUTE } from '@dodam/domain/rules/time';
+import { MINUTE, SECOND } from '@dodam/domain/rules/time';
 import type { Page } from '@dodam/domain/schemas/common';
 import {
   keepPreviousData,
@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { callUnchecked, type Answer, type AnyInput, type Input, type InputAnd } from '@/libs/api/client';
 import { keyOf, refresh, type Keep } from '@/libs/api/queryClient';
+import { within } from '@/libs/utils/pause';
 import { useScreenState } from './useScreenState';
 
 interface ReadOptions<Data = never> {
@@ -89,18 +90,9 @@ export function useApiMutation<E extends Endpoint>(
     mutationFn: (input: Input<E>) => callUnchecked(endpoint, input as AnyInput),
     async onSuccess(answer, input) {
       await onSuccess?.(answer, input);
-      await refreshBriefly(refreshes);
+      // The button stays busy until the screen shows the change, unless that takes long.
+      await within(2 * SECOND, refresh(...refreshes));
     },
     onError: () => void refresh(...refreshes),
   });
 }
-
-/** The button stays busy until the screen shows the change, unless that takes long. */
-const refreshBriefly = (endpoints: Endpoint[]) =>
-  new Promise<void>((resolve) => {
-    const timer = setTimeout(resolve, 2000);
-    void refresh(...endpoints).then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });

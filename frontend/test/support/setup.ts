@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { http } from '@/libs/api/http';
 import { queryClient } from '@/libs/api/queryClient';
@@ -43,12 +43,20 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').Fla
 configure({ asyncUtilTimeout: 60_000 });
 http.defaults.adapter = adapter as any;
 
-// The cache's clean-up timers would keep Jest waiting.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  ...queryClient.getDefaultOptions(),
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
+// The cache saves itself and drops old answers on timers that outlive the screens, and would keep Jest waiting.
+const cacheTimers: any[] = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout(work, delay) {
+    cacheTimers.push(setTimeout(work, delay));
+    return cacheTimers.at(-1);
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (work, delay) => setInterval(work, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
+afterAll(async () => {
+  await endSession();
+  cacheTimers.forEach((timer) => clearTimeout(timer));
 });
 
 beforeEach(async () => {

@@ -5,7 +5,7 @@ import type { Neighborhood } from '@dodam/domain/schemas/account/neighborhoods';
 import { useState } from 'react';
 import { call } from '@/libs/api/client';
 import { locate } from '@/libs/device/location';
-import { pause } from '@/libs/utils/pause';
+import { within } from '@/libs/utils/pause';
 import { useApiQuery } from '../useApi';
 import { useDebounced } from '../useDebounced';
 
@@ -37,8 +37,7 @@ export function useNeighborhoodSearch() {
   );
 
   async function findMe() {
-    const failed = (): Located => 'failed';
-    const outcome = await Promise.race([findNearby().catch(failed), pause(LOCATION_WAIT).then(failed)]);
+    const outcome = (await within(LOCATION_WAIT, findNearby()).catch(() => undefined)) ?? 'failed';
     setLocated(outcome);
     if (Array.isArray(outcome)) setText('');
   }

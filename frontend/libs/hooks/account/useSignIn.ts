@@ -5,7 +5,7 @@ import { call } from '@/libs/api/client';
 import { keepCache } from '@/libs/api/queryClient';
 import { resetAddress } from '@/libs/device/links';
 import { endSession, keepSignIn } from '@/libs/stores/session';
-import { pause } from '@/libs/utils/pause';
+import { within } from '@/libs/utils/pause';
 import { useApiQuery } from '../useApi';
 
 /** The demo's sample accounts and abilities; nothing in production. */
@@ -26,6 +26,6 @@ export async function forgetMe(): Promise<void> {
 
 /** Works offline too: the server is told if it can be reached soon. */
 export async function signMeOut(): Promise<void> {
-  await Promise.race([call(signOut).catch(() => undefined), pause(3 * SECOND)]);
+  await within(3 * SECOND, call(signOut)).catch(() => undefined);
   await forgetMe();
 }
