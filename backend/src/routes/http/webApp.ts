@@ -27,7 +27,7 @@ export async function serveWebApp(
   root: string,
   processorOrigin?: string,
 ): Promise<void> {
-  await server.register(serveStatic, { root, serve: false, dotfiles: 'allow' });
+  await server.register(serveStatic, { root, serve: false, dotfiles: 'allow', preCompressed: true });
   for (const path of ['/', '/app']) server.get(path, (_request, response) => response.redirect('/app/'));
   server.get<{ Params: { '*': string } }>('/app/*', async (request, response) => {
     const path = request.params['*'];
