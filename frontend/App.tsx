@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/ui/DialogHost';
+import { iconFont } from '@/components/ui/Icon';
 import { KeyboardProvider } from '@/components/ui/Keyboard';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -19,7 +20,7 @@ import { fontFiles } from '@/styles/fonts';
 void preventAutoHideAsync();
 
 export function App() {
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [fontsLoaded, fontError] = useFonts({ ...iconFont, ...fontFiles });
   const started = useStartup();
   const user = useSession((session) => session.user);
   // A browser swaps the typeface in when it arrives, so only phones wait for it.

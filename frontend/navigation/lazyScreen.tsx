@@ -4,16 +4,22 @@ import { Screen } from '@/components/ui/Screen';
 import { useOnline } from '@/libs/stores/connection';
 import type { ScreenLoader } from './route';
 
+type Loaded = { default: ComponentType<object> };
+const screens = new Map<ScreenLoader, Loaded>();
+
+export async function loadScreen(load: ScreenLoader): Promise<Loaded> {
+  const screen = screens.get(load) ?? ((await load()) as Loaded);
+  screens.set(load, screen);
+  return screen;
+}
+
 /** Loads a screen when it is first shown. Unlike `React.lazy`, it tries again when asked, and on reconnecting. */
 export function lazyScreen(load: ScreenLoader): ComponentType<object> {
-  let cached: { default: ComponentType<object> } | undefined;
-  const loadOnce = async () => (cached ??= (await load()) as NonNullable<typeof cached>);
-
   return function LazyScreen(props) {
-    const [loaded, setLoaded] = useState(cached);
+    const [loaded, setLoaded] = useState(screens.get(load));
     const [error, setError] = useState<unknown>();
     const online = useOnline();
-    const refetch = useCallback(() => loadOnce().then(setLoaded, setError), []);
+    const refetch = useCallback(() => loadScreen(load).then(setLoaded, setError), []);
     useEffect(() => void refetch(), [refetch, online]);
 
     if (loaded) return <loaded.default {...props} />;

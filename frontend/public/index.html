@@ -23,6 +23,18 @@
         display: flex;
         flex: 1;
       }
+      /* The splash screen, while the script is on its way. */
+      #root:not(:has([role]))::before {
+        content: '도담';
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-items: center;
+        font:
+          bold 40px system-ui,
+          sans-serif;
+        color: #be2f4b;
+      }
     </style>
   </head>
   <body>

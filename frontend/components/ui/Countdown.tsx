@@ -12,5 +12,9 @@ export function Countdown({
   wording?: (left: string) => string;
 }) {
   const left = useFormat().countdown(useSecondsUntil(until));
-  return <Text style={{ fontVariant: ['tabular-nums'] }}>{wording(left)}</Text>;
+  return (
+    <Text testID="countdown" style={{ fontVariant: ['tabular-nums'] }}>
+      {wording(left)}
+    </Text>
+  );
 }

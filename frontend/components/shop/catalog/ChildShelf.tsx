@@ -1,4 +1,5 @@
 import type { Product, Shelf } from '@dodam/domain/schemas/shop/products';
+import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +22,8 @@ export function ChildShelf({ shelf: { childName, reason, products }, onOpen, onS
   const format = useFormat();
   // A little of the third card shows, which says that the row scrolls.
   const width = (useCardWidth() - space.lg) * Math.min(2, useTextScale());
+  // The cards out of sight are drawn after the screen shows.
+  const drawn = useDeferredValue(products.length, 3);
   const [age, why] =
     reason.kind === 'pregnancy'
       ? [t.week(reason.week), t.whyWeek(reason.week)]
@@ -39,9 +42,9 @@ export function ChildShelf({ shelf: { childName, reason, products }, onOpen, onS
         style={styles.row}
         contentContainerStyle={styles.cards}
       >
-        {products.map((product) => (
+        {products.slice(0, drawn).map((product) => (
           <View key={product.id} style={{ width }}>
-            <ProductCard product={product} onOpen={onOpen} />
+            <ProductCard width={width} product={product} onOpen={onOpen} />
           </View>
         ))}
       </ScrollView>

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useContentWidth } from '@/libs/hooks/shop/useContentWidth';
 import { gutter } from '@/styles/theme';
@@ -9,6 +9,8 @@ export function Pager({ pages }: { pages: ReactElement[] }) {
   const width = useContentWidth() + 2 * gutter;
   const scroller = useRef<ScrollView>(null);
   const [current, setCurrent] = useState(0);
+  // The pages out of sight are drawn after the screen shows.
+  const drawn = useDeferredValue(pages.length, 1);
   return (
     <View>
       <ScrollView
@@ -21,7 +23,7 @@ export function Pager({ pages }: { pages: ReactElement[] }) {
         onScroll={({ nativeEvent }) => setCurrent(Math.round(nativeEvent.contentOffset.x / width))}
         style={styles.scroller}
       >
-        {pages.map((page) => (
+        {pages.slice(0, drawn).map((page) => (
           <View key={page.key} style={[styles.page, { width }]}>
             {page}
           </View>

@@ -15,6 +15,8 @@ import { Price } from './Price';
 import { RatingLine } from './RatingLine';
 
 interface Props {
+  /** In points, as its parent lays it out. */
+  width: number;
   product: Product;
   onOpen: (product: Product) => void;
   /** It holds something that a child of the family is allergic to. */
@@ -23,13 +25,13 @@ interface Props {
 
 export const useCardWidth = (): number => (useContentWidth() - space.md) / 2;
 
-export const ProductCard = memo(function ProductCard({ product, onOpen, allergy }: Props) {
+export const ProductCard = memo(function ProductCard({ product, onOpen, allergy, width }: Props) {
   const t = useShopText();
   const goods = useGoodsText();
   const price = priceUnit(product.price, 0, useLiveDeal(product));
   return (
     <Touchable onPress={() => onOpen(product)} style={styles.card}>
-      <Picture fluid url={product.images[0]} width={useCardWidth()} ratio={4 / 3} style={styles.picture} />
+      <Picture fluid url={product.images[0]} width={width} ratio={4 / 3} style={styles.picture} />
       <Text lines={2}>{goods.title(product)}</Text>
       <Price {...price} />
       <RatingLine product={product} note={shippingFor(price.unitPrice) === 0 ? t.freeShipping : undefined} />

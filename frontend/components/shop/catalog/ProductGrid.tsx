@@ -3,7 +3,7 @@ import type { Product } from '@dodam/domain/schemas/shop/products';
 import { EndlessList } from '@/components/ui/EndlessList';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Loading, Skeleton } from '@/components/ui/Skeleton';
-import { ProductCard } from './ProductCard';
+import { ProductCard, useCardWidth } from './ProductCard';
 import type { ComponentProps } from 'react';
 
 type Props = Pick<ComponentProps<typeof EndlessList<Product>>, 'query' | 'header' | 'empty' | 'onRefresh'> & {
@@ -32,12 +32,14 @@ const inPairs = (products: Product[]): Product[][] =>
 
 /** Each pair is one row of the list, because FlashList's own columns can cut off the taller card. */
 export function ProductGrid({ query, onOpen, warningsFor, ...list }: Props) {
+  const width = useCardWidth();
   const renderPair = ([left, right]: Product[]) => (
     <Row gap="md" align="flex-start">
       {[left, right].map((product, place) => (
         <Stack key={place} grow>
           {product && (
             <ProductCard
+              width={width}
               product={product}
               onOpen={onOpen}
               allergy={warningsFor(product).some(({ kind }) => kind === 'allergy')}
