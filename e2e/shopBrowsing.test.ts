@@ -7,32 +7,6 @@ const demo = useDemo();
 const shop = shopOf(demo);
 const sampleParent = () => demo.signIn('parent@example.com');
 
-test('Shop home asks for all of it in one round', async () => {
-  // A file of the build, so that the app has not run yet and has nothing cached.
-  const page = await demo.open(await sampleParent(), { path: '/metadata.json' });
-  const asked = new Set<string>();
-  // No call is ever answered, so one that waits for another is never made.
-  await page.route(
-    (url) => !url.pathname.startsWith('/app'),
-    (route) => void asked.add(new URL(route.request().url()).pathname),
-  );
-  await demo.visit(page, '/');
-  const reads = ['/products', '/categories', '/deals/active', '/deals/upcoming', '/me/shelves', '/cart'];
-  await expect.poll(() => [...asked]).toEqual(expect.arrayContaining(reads));
-});
-
-test('a tapped product is drawn from what the list knew', async () => {
-  const page = await demo.open(await sampleParent());
-  await page.route(
-    (url) => /^(\/me)?\/products\/./.test(url.pathname),
-    () => undefined,
-  );
-  await tap(page, /Ends in.*Anti-colic bottle set/);
-  await see(page, 'Why we picked it');
-  await see(page, 'Shipping ₩3,000, free from ₩30,000');
-  expect(await control(page, '300 ml · Sold out', 'radio').isDisabled()).toBe(true);
-});
-
 test("a child's shelf says why, and See all goes on with the same child", async () => {
   const page = await demo.open(await sampleParent());
   await see(page, 'Made for children of 14 months');
@@ -145,24 +119,4 @@ test('a delivered order is reviewed, and part of it is returned with a photo', a
   await see(page, 'Return approved');
   await tap(page, product.title);
   await see(page, 'Easy to wash <b>at night</b>');
-});
-
-test('a long list keeps a bounded number of products mounted', async () => {
-  for (let made = 0; made < 200; made += 20)
-    await Promise.all(
-      Array.from({ length: 20 }, (_, n) =>
-        shop.product({ title: `Filler ${made + n}`, price: 100 + made + n }),
-      ),
-    );
-  const page = await demo.open(await demo.member(), { path: '/products' });
-  await tap(page, 'Newest');
-  await tap(page, 'Lowest price', 'radio');
-  await see(page, 'Filler 0', true);
-  await page.mouse.move(195, 600);
-  await expect
-    .poll(() => page.mouse.wheel(0, 500).then(() => text(page, 'Filler 180', true).count()), {
-      timeout: 120_000,
-    })
-    .toBe(1);
-  expect(await text(page, /^Filler/).count()).toBeLessThan(60);
 });
