@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from '@dodam/domain/rules/time';
+import { sql } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
 import { updateReview } from '../../src/repository/shop/reviews';
 import { useApp } from '../support/app';
@@ -107,6 +108,51 @@ test('a restock alert fires once, for the option that was asked for', async () =
     [1, 0, 0],
     [1, 1, 0],
   ]);
+});
+
+test('an alert fires whichever way the goods come back', async () => {
+  const edit = (product, changes) => shop.admin('patch', `/products/${product.id}`, changes);
+  async function toldAfter(product, ...steps) {
+    const member = await app.member();
+    await member.ok.put(`/products/${product.id}/restock-alert`);
+    const told = [];
+    for (const step of [() => undefined, ...steps]) {
+      await step();
+      await shop.later(MINUTE);
+      told.push((await shop.inbox(member)).length);
+    }
+    return told;
+  }
+
+  const restockedMeanwhile = await shop.product({ stock: 1 });
+  await shop.later(MINUTE);
+  expect(await toldAfter(restockedMeanwhile)).toEqual([1]);
+
+  const [last, buyer] = [await shop.product({ stock: 1 }), await app.member()];
+  const order = await shop.paid(buyer, [line(last)]);
+  expect(await toldAfter(last, () => buyer.ok.post(`/orders/${order.id}/cancel`))).toEqual([0, 1]);
+
+  const sized = await shop.product({ options: [{ label: 'S', stock: 0 }] });
+  const options = [{ id: sized.options[0].id }, { label: 'M', stock: 1 }];
+  expect(await toldAfter(sized, () => edit(sized, { options }))).toEqual([0, 1]);
+
+  const paused = await shop.product({ stock: 0 });
+  const steps = [() => edit(paused, { active: false, stockChange: 1 }), () => edit(paused, { active: true })];
+  expect(await toldAfter(paused, ...steps)).toEqual([0, 0, 1]);
+});
+
+test('more alerts than one batch holds all fire', async () => {
+  const { id } = await shop.product({ stock: 0 });
+  await app.db.rows(sql`
+    with crowd as (
+      insert into users (id, auth_id, role, created_at)
+      select gen_random_uuid(), 'waiting' || n || '@example.com', 'parent', now() from generate_series(1, 600) n returning id)
+    insert into restock_alerts select id, ${id}::uuid, ${id}::uuid from crowd`);
+  await shop.later(MINUTE);
+  await shop.admin('patch', `/products/${id}`, { stockChange: 1 });
+  await shop.later(MINUTE);
+  expect(await app.db.rows(sql`select from inbox where link = ${`/products/${id}`}`)).toHaveLength(600);
+  expect(await app.db.rows(sql`select from restock_checks`)).toEqual([]);
 });
 
 test('a reminder comes when its deal starts, and not for one that is already over', async () => {

@@ -28,6 +28,9 @@ export const users = pgTable(
     index('operators')
       .on(t.id)
       .where(sql`${t.role} = 'admin'`),
+    index('deleted_users')
+      .on(t.id)
+      .where(sql`${t.deletedAt} is not null`),
     index('suspended_users')
       .on(t.suspendedAt, t.id)
       .where(sql`${t.suspendedAt} is not null`),

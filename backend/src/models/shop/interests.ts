@@ -40,8 +40,14 @@ export const restockAlerts = pgTable(
     /** An option, or the product's own id for any of them. */
     targetId: uuid().notNull(),
   },
-  (t) => [primaryKey({ name: 'alerted_once', columns: [t.userId, t.targetId] })],
+  (t) => [
+    primaryKey({ name: 'alerted_once', columns: [t.userId, t.targetId] }),
+    index('alerts_by_product').on(t.productId),
+  ],
 );
+
+/** Products whose alerts may have come due. Triggers add them, and the job that sends the alerts takes them. */
+export const restockChecks = pgTable('restock_checks', { productId: uuid().notNull() });
 
 export const dealReminders = pgTable(
   'deal_reminders',

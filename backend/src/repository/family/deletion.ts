@@ -117,11 +117,13 @@ export const keepSuspension = (db: Db, id: string, digest: string, now: Date) =>
       or exists (select from caregivers where id = ${id} and status = 'suspended')
     on conflict do nothing`);
 
+const deletedUsers = sql`(select id from users where deleted_at is not null)`;
+
 /** A report that was open at a deletion keeps its reason only until the operator has decided. */
 export const eraseDecidedReasons = (db: Db) =>
   db.rows(sql`
     update reports set reason = '' where status <> 'open' and reason <> ''
-      and exists (select from users where id in (reporter_id, author_id) and deleted_at is not null)`);
+      and (reporter_id in ${deletedUsers} or author_id in ${deletedUsers})`);
 
 const NO_ADDRESS = JSON.stringify({ recipient: '', phone: '', line1: '', line2: '', postcode: '' });
 
@@ -130,7 +132,7 @@ export const eraseKeptRecords = (db: Db, olderThan: Date, blankName: string) =>
   runAll(db, [
     sql`update orders set address_snapshot = ${NO_ADDRESS}::jsonb, tracking_number = null
       where created_at <= ${olderThan} and address_snapshot->>'recipient' <> ''
-        and user_id in (select id from users where deleted_at is not null)`,
+        and user_id in ${deletedUsers}`,
     sql`update caregivers set sealed_legal_name = ${blankName}, id_checked_at = null
       where id_checked_at is not null and id in (select id from users where deleted_at <= ${olderThan})`,
   ]);

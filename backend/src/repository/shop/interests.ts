@@ -6,7 +6,12 @@ import { firstRow, type Db } from '../../core/database/db';
 import { asWrite, insertRows } from '../../core/database/writes';
 import { pageOf } from '../../core/paging';
 import { deals, products } from '../../models/shop/catalog';
-import { dealReminders, restockAlerts, savedProducts as saved } from '../../models/shop/interests';
+import {
+  dealReminders,
+  restockAlerts,
+  restockChecks,
+  savedProducts as saved,
+} from '../../models/shop/interests';
 import { boughtUnderDeal, isBought } from './orders';
 import { isLive, productFields, type FullProduct } from './products';
 
@@ -85,12 +90,20 @@ export interface Awaiting {
 
 const awaiting = sql`user_id as "userId", products.id as "productId", title, title_en as "titleEn"`;
 
-/** Inside a transaction: removes and gives the alerts whose goods can be bought again. */
-export const claimDueAlerts = (db: Db, limit: number) =>
+/** Inside a transaction: removes and gives the products that are waiting for a look at their alerts. */
+export const claimRestockChecks = (db: Db, limit: number) =>
+  db.rows<{ productId: string }>(sql`
+    delete from restock_checks where ctid = any(array(select ctid from restock_checks limit ${limit} for update skip locked))
+    returning product_id as "productId"`);
+
+export const insertRestockChecks = (rows: { productId: string }[]) => insertRows(restockChecks, rows);
+
+/** Inside a transaction: removes and gives these products' alerts whose goods can be bought again. */
+export const claimDueAlerts = (db: Db, productIds: string[], limit: number) =>
   db.rows<Awaiting>(sql`
     delete from restock_alerts using products where products.id = product_id and restock_alerts.ctid = any(array(
       select alert.ctid from restock_alerts alert join products on products.id = alert.product_id
-      where active and exists (
+      where alert.product_id in ${productIds} and active and exists (
         select from variants where variants.product_id = alert.product_id and not removed and stock > 0
           and alert.target_id in (variants.id, variants.product_id))
       limit ${limit} for update of alert skip locked))

@@ -76,9 +76,19 @@ export async function stopReminding(ctx: Context, actor: Actor, dealId: string) 
 
 export const sendRestockAlerts = (ctx: Context) =>
   ctx.db.transaction(async () => {
-    const due = await repository.claimDueAlerts(ctx.db, BATCH);
-    await ctx.db.commit(notify(ctx, due.map(restockNotice)));
-    return due.length;
+    const checks = await repository.claimRestockChecks(ctx.db, BATCH);
+    if (checks.length === 0) return 0;
+    const due = await repository.claimDueAlerts(
+      ctx.db,
+      checks.map(({ productId }) => productId),
+      BATCH,
+    );
+    // A full batch may have left alerts behind.
+    await ctx.db.commit(
+      notify(ctx, due.map(restockNotice)),
+      due.length === BATCH && repository.insertRestockChecks(checks),
+    );
+    return checks.length;
   });
 
 export const sendDealReminders = (ctx: Context) =>
