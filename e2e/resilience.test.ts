@@ -1,6 +1,6 @@
 import { HOUR } from '@dodam/domain/rules/time';
 import { expect, test } from 'vitest';
-import { control, fill, gone, see, tap, text, useDemo } from './support/app';
+import { control, fill, gone, loadedScreens, see, tap, text, useDemo } from './support/app';
 import { approvedCaregiver, requestFor } from './support/caregivers';
 
 const demo = useDemo();
@@ -36,7 +36,7 @@ test('offline, a screen that the browser never fetched waits for the connection'
 test('a draft can be begun after the connection is lost in the feed', async () => {
   const page = await demo.open(await demo.member(), { path: '/community' });
   await control(page, /^Write/).waitFor();
-  await page.waitForLoadState('networkidle');
+  await expect.poll(() => loadedScreens(page)).toContain('PostEditor');
   await page.context().setOffline(true);
   await tap(page, /^Write/);
   await fill(page, 'Title', 'What goes in the bag?');

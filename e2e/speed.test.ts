@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { idleChanges } from '../bench/app/inPage.mjs';
-import { control, see, tap, text, useDemo } from './support/app';
+import { control, loadedScreens, see, tap, text, useDemo } from './support/app';
 
 const demo = useDemo();
 const sampleParent = () => demo.signIn('parent@example.com');
@@ -18,14 +18,6 @@ async function holdCalls(page: Page) {
   );
   return asked;
 }
-
-/** The screens whose code has been fetched. */
-const loadedScreens = (page: Page) =>
-  page.evaluate(() =>
-    performance
-      .getEntriesByType('resource')
-      .flatMap(({ name }) => /(\w+)Screen-\w+\.js$/.exec(name)?.[1] ?? []),
-  );
 
 test('Shop home asks for all of it in one round', async () => {
   const [parent, answered] = [await sampleParent(), new Set<string>()];
@@ -42,6 +34,18 @@ test('Shop home asks for all of it in one round', async () => {
   const asked = await holdCalls(held);
   await demo.visit(held, '/');
   await expect.poll(() => new Set(asked)).toEqual(answered);
+});
+
+test('scripts are sent packed, in a form that the browser accepts', async () => {
+  const page = await (await fetch(`${demo.origin}/app/`)).text();
+  const script = demo.origin + /src="([^"]*index-\w+\.js)"/.exec(page)![1];
+  const get = (encoding: string) => fetch(script, { headers: { 'accept-encoding': encoding } });
+  const [plain, gzip, best] = await Promise.all(['identity', 'gzip', 'br, gzip'].map(get));
+  expect([plain, gzip].map(({ headers }) => headers.get('content-encoding'))).toEqual([null, 'gzip']);
+  // A quick build is not packed ahead.
+  const isPacked = (await fetch(`${script}.br`, { method: 'HEAD' })).ok;
+  expect(best.headers.get('content-encoding')).toBe(isPacked ? 'br' : 'gzip');
+  expect(new Set(await Promise.all([plain, gzip, best].map((answer) => answer.text()))).size).toBe(1);
 });
 
 test('only the code of the next step is loaded ahead', async () => {

@@ -42,6 +42,14 @@ export const tap = (...target: Parameters<typeof control>) => control(...target)
 export const fill = (page: Page | Locator, label: string | RegExp, value: string) =>
   page.getByLabel(label).and(page.locator('input, textarea')).filter({ visible: true }).last().fill(value);
 
+/** The screens whose code has been fetched. */
+export const loadedScreens = (page: Page) =>
+  page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .flatMap(({ name }) => /(\w+)Screen-\w+\.js$/.exec(name)?.[1] ?? []),
+  );
+
 /** A sign-in as the web app keeps it in local storage. */
 export const storedSignIn = ({ user, ...tokens }: Record<string, unknown>) => [
   { name: 'dodam.secret.tokens', value: JSON.stringify(tokens) },

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { loadScreen } from './lazyScreen';
 import { routes } from './routes';
 
-/** Where each step of buying and of booking leads. */
+/** Where each step of buying, booking and posting leads. */
 const NEXT: Record<string, (keyof AppRoutes)[]> = {
   Shop: ['Product'],
   Product: ['Cart', 'Checkout'],
@@ -11,6 +11,8 @@ const NEXT: Record<string, (keyof AppRoutes)[]> = {
   Care: ['Caregiver'],
   Caregiver: ['BookingRequest'],
   BookingRequest: ['Booking'],
+  // Drafts are for when the connection is gone, and then no code can be fetched.
+  Community: ['PostEditor'],
 };
 
 // By then the screen has drawn and its own calls are on their way.

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { FeedFilters, type FeedFilter } from '@/components/community/FeedFilters';
 import { PostCard } from '@/components/community/PostCard';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,9 +19,6 @@ export default function FeedScreen({ navigation }: ScreenProps<'Tabs'>) {
   const [filter, setFilter] = useState<FeedFilter>({ scope: 'neighborhood' });
   const feed = usePostList(filter.scope, filter.stage);
   const everywhere = filter.scope === 'all';
-
-  // A browser fetches each screen when it is first opened, and drafts are for when the connection is gone.
-  useEffect(() => void import('./PostEditorScreen').catch(() => undefined), []);
 
   function write() {
     // So that the new post shows on coming back, whichever stage it is given.
