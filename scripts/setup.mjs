@@ -10,8 +10,8 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 /** Keeps Expo's command line from calling its makers' servers. */
 export const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-/** Shows the command's output, and ends this process if it fails. */
-export function run(command, args, env = {}) {
+/** Shows the command's output. */
+export function succeeds(command, args, env = {}) {
   const shell = process.platform === 'win32' && command !== process.execPath;
   const { status, error } = spawnSync(command, args, {
     cwd: root,
@@ -20,7 +20,12 @@ export function run(command, args, env = {}) {
     env: { ...process.env, ...env },
   });
   if (error) console.error(error.message);
-  if (status !== 0) process.exit(status ?? 1);
+  return status === 0;
+}
+
+/** The same, and ends this process if the command fails. */
+export function run(command, args, env) {
+  if (!succeeds(command, args, env)) process.exit(1);
 }
 
 const packagesIn = (lock) =>

@@ -1,11 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
+import { createRequire } from 'node:module';
 import { DAY } from '@dodam/domain/rules/time';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { shoot, useDemo } from './app';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const routeFolder = new URL('../../frontend/navigation/routes/', import.meta.url);
 
 /** Read from the app's own route files, so that a new screen is swept without being listed here. */
@@ -15,6 +16,13 @@ const screenPaths = () =>
       ([, path]) => path,
     ),
   );
+
+/** Runs in the page, after `AXE`. Describing every node that passes would take longer than checking it. */
+async function accessFaults(tags: string[]) {
+  const options = { runOnly: { type: 'tag', values: tags }, resultTypes: ['violations'] };
+  const { violations } = await (globalThis as any).axe.run({ exclude: ['iframe'] }, options);
+  return violations.map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 160)}`);
+}
 
 /** Runs in the page: what sticks out sideways, and controls too small for a thumb. */
 function layoutFaults() {
@@ -50,16 +58,10 @@ async function inspect(page: Page, name: string): Promise<string[]> {
     .waitFor({ state: 'detached' });
   if (await page.getByRole('button', { name: /^(Try again|다시 시도)$/ }).count())
     faults.push('did not load');
+  await page.evaluate(AXE);
   for (const width of [390, 320]) {
     await page.setViewportSize({ width, height: 844 });
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .exclude('iframe')
-      // Describing every node that passes takes longer than checking it.
-      .options({ resultTypes: ['violations'] })
-      .withTags(WCAG_AA)
-      .analyze();
-    faults.push(...violations.map(({ id, nodes }) => `${width}: ${id} ${nodes[0].html.slice(0, 160)}`));
+    faults.push(...(await page.evaluate(accessFaults, WCAG_AA)).map((fault) => `${width}: ${fault}`));
     faults.push(...(await page.evaluate(layoutFaults)).map((fault) => `${width}: ${fault}`));
     if (width === 390) await shoot(page, `sweep-${name}`);
   }
