@@ -32,6 +32,7 @@ export const operatorLog = pgTable(
   },
   (t) => [
     index('operator_log_by_time').on(t.createdAt, t.id),
+    index('operator_log_by_target').on(t.targetId),
     index('operator_views')
       .on(t.createdAt, t.id)
       .where(sql`${t.action} like 'view %'`),

@@ -22,6 +22,7 @@ export const reports = pgTable(
       .on(t.targetId, t.reporterId)
       .where(sql`${t.status} = 'open'`),
     index('reports_by_reporter').on(t.reporterId),
+    index('reports_by_author').on(t.authorId),
     index('reports_by_target').on(t.targetId),
     index('reports_by_status').on(t.status, t.createdAt, t.id),
   ],

@@ -109,11 +109,20 @@ export const claimDueAlerts = (db: Db, productIds: string[], limit: number) =>
       limit ${limit} for update of alert skip locked))
     returning ${awaiting}`);
 
+/** Hops from one awaited deal to the next in the index, so it never reads every reminder. */
+const awaitedDeals = sql`array(
+  with recursive awaited (id) as (
+    (select deal_id from deal_reminders order by 1 limit 1)
+    union all
+    select (select deal_id from deal_reminders where deal_id > awaited.id order by 1 limit 1) from awaited where id is not null
+  ) select id from awaited)`;
+
 /** Inside a transaction: removes and gives the reminders of deals that have started. */
 export const claimDueReminders = (db: Db, now: Date, limit: number) =>
   db.rows<Awaiting & { dealPrice: number; onSale: boolean }>(sql`
     delete from deal_reminders using deals, products
     where deals.id = deal_id and products.id = deals.product_id and deal_reminders.ctid = any(array(
-      select reminder.ctid from deal_reminders reminder join deals on deals.id = reminder.deal_id
-      where starts_at <= ${now} limit ${limit} for update of reminder skip locked))
+      select ctid from deal_reminders
+      where deal_id = any(array(select id from deals where id = any(${awaitedDeals}) and starts_at <= ${now} offset 0))
+      order by deal_id limit ${limit} for update skip locked))
     returning ${awaiting}, deal_price as "dealPrice", active and ${isLive(now)} as "onSale"`);
