@@ -31,11 +31,12 @@ const ids = sql`(select ${sql.placeholder('ids')}::uuid[])::uuid[]`;
 const home = sql`${sql.placeholder('home')}::text`;
 const area = sql`(select adjacent_ids || id from neighborhoods home where home.id = ${home})::text[]`;
 
-/** The claimed spans that reach into the range asked for. */
+const during = sql`(select tstzrange(${sql.placeholder('from')}::timestamptz, ${sql.placeholder('to')}::timestamptz))`;
+
+/** The claimed spans that reach into the range asked for. With no range, no booking is read. */
 const busyIn = (table: SQL, owner: SQL) => sql<Span[]>`(
   select coalesce(json_agg(json_build_object('startAt', start_at, 'endAt', end_at)), '[]') from ${table}
-  where ${owner} and claimed
-    and tstzrange(start_at, end_at) && tstzrange(${sql.placeholder('from')}::timestamptz, ${sql.placeholder('to')}::timestamptz))`;
+  where not isempty(${during}) and ${owner} and claimed and tstzrange(start_at, end_at) && ${during})`;
 
 const isVisible = sql<boolean>`caregivers.status = 'approved' and users.suspended_at is null and ${notBlocked(viewer, caregivers.id)}`;
 const busy = busyIn(sql`bookings`, sql`caregiver_id = caregivers.id`);
@@ -81,6 +82,8 @@ export const nearbyCalendars = nearbyQuery<Candidate & Calendar & ChildLimits>(
 );
 
 const {
+  version,
+  status,
   sealedLegalName,
   sealedAccount,
   idDocUrl,

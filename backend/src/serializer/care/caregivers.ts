@@ -1,7 +1,6 @@
 import { shownFamilies } from '@dodam/domain/rules/account/neighborhoods';
 import { bookingPrice } from '@dodam/domain/rules/care/prices';
 import type { Span } from '@dodam/domain/rules/care/spans';
-import { extend } from '../../core/extend';
 import type { Cipher } from '../../libs/cipher';
 import type { CaregiverRow } from '../../models/care/caregivers';
 import type { Profile } from '../../repository/care/caregivers';
@@ -37,15 +36,27 @@ const slotsAnswer = ({ id, slots }: Pick<CaregiverRow, 'id' | 'slots'>) =>
     caregiverId: id,
   }));
 
-export const cardAnswer = (listing: Listing, bookable: boolean, wanted?: Span) =>
-  extend(listing, {
-    slots: slotsAnswer(listing),
-    status: 'approved' as const,
-    rebookedNearby: shownFamilies(listing.rebooked),
-    bookable,
-    price: wanted ? bookingPrice(listing.hourlyRate, wanted) : null,
-    ...reputation(listing),
-  });
+/** Field by field, since copying a whole listing costs more than the rest of the card. */
+export const cardAnswer = (listing: Listing, bookable: boolean, wanted?: Span) => ({
+  nickname: listing.nickname,
+  photoUrl: listing.photoUrl,
+  neighborhood: listing.neighborhood,
+  bio: listing.bio,
+  hourlyRate: listing.hourlyRate,
+  ratingCount: listing.ratingCount,
+  sessionCount: listing.sessionCount,
+  slots: slotsAnswer(listing),
+  minAgeMonths: listing.minAgeMonths,
+  maxAgeMonths: listing.maxAgeMonths,
+  maxChildren: listing.maxChildren,
+  status: 'approved' as const,
+  saved: listing.saved,
+  bookedByMe: listing.bookedByMe,
+  rebookedNearby: shownFamilies(listing.rebooked),
+  bookable,
+  price: wanted ? bookingPrice(listing.hourlyRate, wanted) : null,
+  ...reputation(listing),
+});
 
 export function accountAnswer(cipher: Cipher, caregiver: CaregiverRow) {
   const { bank, number } = cipher.open(caregiver.sealedAccount);

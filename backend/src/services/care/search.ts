@@ -17,7 +17,6 @@ import type { PageQuery } from '@dodam/domain/schemas/common';
 import type { z } from 'zod';
 import { withProfile, type Actor } from '../../core/access';
 import type { Context } from '../../core/context';
-import { extend } from '../../core/extend';
 import { decodeCursor, encodeCursor } from '../../core/paging';
 import { deleteSaved, insertSaved, pageSaved } from '../../repository/care/caregivers';
 import {
@@ -59,10 +58,18 @@ const askedFor = (actor: Actor, query: Query) => (candidate: Candidate) =>
 const calendars = async (ctx: Context, actor: Actor, query: Query, range: DateSpan) =>
   (await nearbyCalendars(ctx.db, withProfile(actor), range)).filter(askedFor(actor, query));
 
-const placeOf = (candidate: Candidate, sort: Query['sort']) => ({
-  id: candidate.id,
-  rank: rank(extend(candidate, { ratingAvg: ratingAvg(candidate) }), sort),
-});
+function placeOf(candidate: Candidate, sort: Query['sort']) {
+  const { id, hourlyRate, ratingCount, bookedByMe, saved, sameNeighborhood } = candidate;
+  const ranked = {
+    hourlyRate,
+    ratingAvg: ratingAvg(candidate),
+    ratingCount,
+    bookedByMe,
+    saved,
+    sameNeighborhood,
+  };
+  return { id, rank: rank(ranked, sort) };
+}
 
 type Place = ReturnType<typeof placeOf>;
 const compare = (a: Place, b: Place) => a.rank - b.rank || Number(a.id > b.id) - Number(a.id < b.id);
