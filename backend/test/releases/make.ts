@@ -15,14 +15,22 @@ async function live(demo: Running) {
     await signIn(demo, PARENT),
     await signIn(demo, CAREGIVER),
   ];
-  const product = await operator.ok.post('/admin/products', { ...PRODUCT, images: [await operator.upload('product')] });
+  const product = await operator.ok.post('/admin/products', {
+    ...PRODUCT,
+    images: [await operator.upload('product')],
+  });
   const buy = async () => parent.ok.post(`/orders/${(await orderOne(parent, product)).id}/pay`, APPROVE);
   await parent.ok.post(`/orders/${(await buy()).id}/cancel`);
   const { id: orderId } = await buy();
   await operator.ok.post(`/admin/orders/${orderId}/ship`, { carrier: 'Post', trackingNumber: '0012-3456' });
   await parent.ok.post(`/orders/${orderId}/deliver`);
 
-  const post = await parent.ok.post('/posts', { title: '소아과', bodyHtml: '<p>문 열었나요?</p>', images: [], stageTag: 'toddler' });
+  const post = await parent.ok.post('/posts', {
+    title: '소아과',
+    bodyHtml: '<p>문 열었나요?</p>',
+    images: [],
+    stageTag: 'toddler',
+  });
   await caregiver.ok.post(`/posts/${post.id}/comments`, { body: '네' });
 
   await caregiver.ok.post('/caregiver/application', {
@@ -36,7 +44,10 @@ async function live(demo: Running) {
   });
   await operator.ok.post(`/admin/caregivers/${caregiver.user.id}/approve`);
   const child = await parent.ok.post('/me/children', { name: '하루', birthDate: '2025-11-01' });
-  await parent.ok.put(`/me/children/${child.id}/care-card`, { allergyNotes: ALLERGY, acceptHealthNotes: true });
+  await parent.ok.put(`/me/children/${child.id}/care-card`, {
+    allergyNotes: ALLERGY,
+    acceptHealthNotes: true,
+  });
   const day = addDays(koreanDate(new Date()), 1);
   const { id, startAt } = await parent.ok.post('/bookings', {
     ...APPROVE,

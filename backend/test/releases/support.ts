@@ -12,6 +12,9 @@ export const CERTIFICATE = '%PDF-1.4 childcare certificate';
 /** A data folder with the key that every release's backup is made under. */
 export function folderWithKey(): string {
   const folder = newFolder();
-  writeFileSync(join(folder, 'keys.json'), JSON.stringify([keyFrom('the key of the test backups, and no secret')]));
+  writeFileSync(
+    join(folder, 'keys.json'),
+    JSON.stringify([keyFrom('the key of the test backups, and no secret')]),
+  );
   return folder;
 }
