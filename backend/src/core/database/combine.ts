@@ -1,7 +1,10 @@
 import type { Write, Writes } from './writes';
 
-export const flatten = (writes: Writes): Write[] =>
-  ([writes] as unknown[]).flat(Infinity).filter(Boolean) as Write[];
+export function flatten(writes: Writes, flat: Write[] = []): Write[] {
+  if (writes && 'text' in writes) flat.push(writes);
+  else if (writes) for (const inner of writes) flatten(inner, flat);
+  return flat;
+}
 
 interface Statement {
   text: string;

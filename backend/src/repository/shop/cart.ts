@@ -40,6 +40,10 @@ interface PendingOrder {
 const userId = sql.placeholder('userId');
 const now = sql.placeholder('now');
 
+// A limit that the planner cannot see makes it walk the index, which marks the entries of deleted lines to be skipped.
+// Its other choices read every line that the person has had since the last vacuum.
+const cartVariants = sql`select variant_id from cart_items where user_id = ${userId} order by variant_id limit (select null::int)`;
+
 // Each part is a subquery on a key, so that the plan is the same however the tables grow.
 const offers = sql<Offer[]>`(select coalesce(json_agg((
   select row_to_json(offer) from (
@@ -54,19 +58,22 @@ const offers = sql<Offer[]>`(select coalesce(json_agg((
     from variants join products on products.id = variants.product_id where variants.id = wanted.id
   ) offer)), '[]')
   from (
-    select variant_id from cart_items where user_id = ${userId}
+    (${cartVariants})
     union select json_array_elements_text(${sql.placeholder('variantIds')}::text::json)::uuid
   ) wanted (id))`;
+
+const latestOrder = sql`(select * from orders where user_id = ${userId} order by turn desc limit 1) latest`;
 
 const shopperQuery = prepared((db) =>
   db
     .select({
       offers,
-      lastTurn: sql<number>`(select coalesce(max(turn), 0) from orders where user_id = ${userId})`,
+      lastTurn: sql<number>`coalesce((select turn from ${latestOrder}), 0)`,
+      // Placing an order ends the unpaid one before it, so only the latest can be unpaid.
       pending: sql<PendingOrder | null>`(
         select json_build_object('id', id, 'total', total, 'holdEndsAt', hold_ends_at,
-          'held', (select json_object_agg(variant_id, qty) from order_lines where order_id = orders.id))
-        from orders where user_id = ${userId} and status = 'pending_payment')`,
+          'held', (select json_object_agg(variant_id, qty) from order_lines where order_id = latest.id))
+        from ${latestOrder} where status = 'pending_payment')`,
     })
     .from(users)
     .where(eq(users.id, userId))
