@@ -1,12 +1,15 @@
 import type { Calendar } from '@dodam/domain/rules/care/availability';
+import { MAX_BOOKING_MINUTES } from '@dodam/domain/rules/care/bookingTimes';
 import type { ChildLimits } from '@dodam/domain/rules/care/matching';
 import type { DateSpan, Span } from '@dodam/domain/rules/care/spans';
+import { MINUTE, plus } from '@dodam/domain/rules/time';
 import { eq, fillPlaceholders, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { prepared, type Db } from '../../core/database/db';
+import { anyOfIds, prepared, type Db } from '../../core/database/db';
 import { dialect } from '../../core/database/writes';
 import { children } from '../../models/account/household';
 import { neighborhoods } from '../../models/account/neighborhoods';
 import { users } from '../../models/account/users';
+import { bookings } from '../../models/care/bookings';
 import { caregivers, type CaregiverRow } from '../../models/care/caregivers';
 import { notBlocked } from '../account/blocks';
 import { neighborhoodName } from './caregivers';
@@ -21,25 +24,25 @@ const NO_TIME = new Date(0);
 const params = (who: Viewer, range?: DateSpan) => ({
   viewer: who.id,
   home: who.neighborhoodId,
+  earliest: plus(range?.startAt ?? NO_TIME, -MAX_BOOKING_MINUTES * MINUTE).toISOString(),
   from: (range?.startAt ?? NO_TIME).toISOString(),
   to: (range?.endAt ?? NO_TIME).toISOString(),
 });
 
 const viewer = sql`${sql.placeholder('viewer')}::uuid`;
-// Behind a subquery, or the planner would see each list and plan afresh for it.
-const ids = sql`(select ${sql.placeholder('ids')}::uuid[])::uuid[]`;
 const home = sql`${sql.placeholder('home')}::text`;
 const area = sql`(select adjacent_ids || id from neighborhoods home where home.id = ${home})::text[]`;
 
-const during = sql`(select tstzrange(${sql.placeholder('from')}::timestamptz, ${sql.placeholder('to')}::timestamptz))`;
+const from = sql`${sql.placeholder('from')}::timestamptz`;
+const to = sql`${sql.placeholder('to')}::timestamptz`;
+const spans = sql`coalesce(json_agg(json_build_object('startAt', start_at, 'endAt', end_at)), '[]')`;
 
-/** The claimed spans that reach into the range asked for. With no range, no booking is read. */
-const busyIn = (table: SQL, owner: SQL) => sql<Span[]>`(
-  select coalesce(json_agg(json_build_object('startAt', start_at, 'endAt', end_at)), '[]') from ${table}
-  where not isempty(${during}) and ${owner} and claimed and tstzrange(start_at, end_at) && ${during})`;
+// Bounding the start lets it read a B-tree, which costs a third of the index of ranges.
+const isBusy = sql`claimed and start_at > ${sql.placeholder('earliest')}::timestamptz and start_at < ${to} and end_at > ${from}`;
 
 const isVisible = sql<boolean>`caregivers.status = 'approved' and users.suspended_at is null and ${notBlocked(viewer, caregivers.id)}`;
-const busy = busyIn(sql`bookings`, sql`caregiver_id = caregivers.id`);
+/** The claimed spans that reach into the range asked for. */
+const busy = sql<Span[]>`(select ${spans} from bookings where caregiver_id = caregivers.id and ${isBusy})`;
 
 // These two read the viewer's own history once, and not once for each caregiver.
 const isSaved = sql<boolean>`caregivers.id in (select caregiver_id from saved_caregivers where user_id = ${viewer})`;
@@ -81,6 +84,27 @@ export const nearbyCalendars = nearbyQuery<Candidate & Calendar & ChildLimits>(
     min_age_months as "minAgeMonths", max_age_months as "maxAgeMonths", max_children as "maxChildren"`,
 );
 
+const busyQuery = prepared((db) =>
+  db
+    .select({ caregiverId: bookings.caregiverId, busy: sql<Span[]>`${spans}` })
+    .from(bookings)
+    .where(sql`caregiver_id = ${anyOfIds} and ${isBusy}`)
+    .groupBy(bookings.caregiverId)
+    .prepare('busy_caregivers'),
+);
+
+/** The same calendars, with their bookings in another range. */
+export async function withBusyIn<Row extends Candidate & Calendar>(
+  db: Db,
+  who: Viewer,
+  rows: Row[],
+  range: DateSpan,
+) {
+  const booked = await busyQuery(db).execute({ ...params(who, range), ids: rows.map(({ id }) => id) });
+  const busyOf = new Map(booked.map(({ caregiverId, busy }) => [caregiverId, busy]));
+  return rows.map((row) => ({ ...row, busy: busyOf.get(row.id) ?? [] }));
+}
+
 const {
   version,
   status,
@@ -114,7 +138,7 @@ const listingsQuery = prepared((db) =>
     .from(caregivers)
     .innerJoin(users, eq(users.id, caregivers.id))
     .innerJoin(neighborhoods, eq(neighborhoods.id, users.neighborhoodId))
-    .where(sql`caregivers.id = any(${ids}) and users.deleted_at is null`)
+    .where(sql`caregivers.id = ${anyOfIds} and users.deleted_at is null`)
     .prepare('listed_caregivers'),
 );
 
@@ -128,10 +152,11 @@ const childrenQuery = prepared((db) =>
     .select({
       birthDate: children.birthDate,
       dueDate: children.dueDate,
-      busy: busyIn(sql`booked_children`, sql`child_id = children.id`),
+      busy: sql<Span[]>`(select ${spans} from booked_children
+        where child_id = children.id and claimed and tstzrange(start_at, end_at) && tstzrange(${from}, ${to}))`,
     })
     .from(children)
-    .where(sql`children.user_id = ${viewer} and children.id = any(${ids})`)
+    .where(sql`children.user_id = ${viewer} and children.id = ${anyOfIds}`)
     .prepare('bookable_children'),
 );
 

@@ -23,6 +23,7 @@ import {
   listingsOf,
   nearbyCalendars,
   nearbyCandidates,
+  withBusyIn,
   type Candidate,
   type Listing,
 } from '../../repository/care/search';
@@ -31,6 +32,7 @@ import { cardAnswer, ratingAvg } from '../../serializer/care/caregivers';
 import { ownChildren, standingObstacle } from './eligibility';
 
 type Query = z.output<typeof caregiverQuery>;
+type Calendars = Awaited<ReturnType<typeof nearbyCalendars>>;
 
 const card = (actor: Actor, listing: Listing, wanted?: DateSpan) =>
   cardAnswer(listing, !standingObstacle(actor, listing), wanted);
@@ -54,9 +56,6 @@ const askedFor = (actor: Actor, query: Query) => (candidate: Candidate) =>
   (!query.certified || candidate.certified) &&
   (!query.saved || candidate.saved) &&
   candidate.hourlyRate <= (query.maxRate ?? Infinity);
-
-const calendars = async (ctx: Context, actor: Actor, query: Query, range: DateSpan) =>
-  (await nearbyCalendars(ctx.db, withProfile(actor), range)).filter(askedFor(actor, query));
 
 function placeOf(candidate: Candidate, sort: Query['sort']) {
   const { id, hourlyRate, ratingCount, bookedByMe, saved, sameNeighborhood } = candidate;
@@ -98,10 +97,13 @@ async function rankedPage(
   };
 }
 
-async function otherTimes(ctx: Context, actor: Actor, query: Query, wanted: DateSpan) {
+async function otherTimes(ctx: Context, actor: Actor, query: Query, nearby: Calendars, wanted: DateSpan) {
   const range = daysAround(wanted);
-  const children = await ownChildren(ctx, actor, query.childIds ?? [], range);
-  return nearestTimes(await calendars(ctx, actor, query, range), children, wanted, ctx.clock.now());
+  const [calendars, children] = await Promise.all([
+    withBusyIn(ctx.db, actor, nearby, range),
+    ownChildren(ctx, actor, query.childIds ?? [], range),
+  ]);
+  return nearestTimes(calendars, children, wanted, ctx.clock.now());
 }
 
 export async function findCaregivers(ctx: Context, actor: Actor, query: Query) {
@@ -117,17 +119,21 @@ export async function findCaregivers(ctx: Context, actor: Actor, query: Query) {
   if (isBefore(bookingHorizon(now), endAt)) throw cannotBook.too_far();
   // A time that has passed is looked for from now on.
   const near = isBefore(startAt, now) ? spanOf(now, plus(now, spanMinutes(wanted) * MINUTE)) : wanted;
-  const children = await ownChildren(ctx, actor, childIds, near);
+  const viewer = withProfile(actor);
+  const [children, everyone] = await Promise.all([
+    ownChildren(ctx, actor, childIds, near),
+    nearbyCalendars(ctx.db, viewer, near),
+  ]);
   const ofChildren = childObstacle(children, wanted);
   if (ofChildren === 'unborn_child') throw cannotBook.unborn_child();
 
   const obstacle = timeObstacle(wanted, now) ? ('too_soon' as const) : (ofChildren ?? null);
-  const nearby = obstacle ? [] : await calendars(ctx, actor, query, wanted);
-  const free = nearby.filter((candidate) => !caregiverObstacle(candidate, children, wanted));
+  const nearby = everyone.filter(askedFor(actor, query));
+  const free = obstacle ? [] : nearby.filter((candidate) => !caregiverObstacle(candidate, children, wanted));
   return {
     ...(await rankedPage(ctx, actor, free, query, wanted)),
     obstacle,
-    nearestTimes: free.length > 0 ? [] : await otherTimes(ctx, actor, query, near),
+    nearestTimes: free.length > 0 ? [] : await otherTimes(ctx, actor, query, nearby, near),
   };
 }
 

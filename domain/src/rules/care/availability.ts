@@ -15,10 +15,13 @@ import {
   clipSpans,
   covers,
   cutSpans,
+  inDates,
+  inMillis,
   joinSpans,
   spanMinutes,
   spanOf,
   type DateSpan,
+  type MillisSpan,
   type Span,
 } from './spans';
 
@@ -50,33 +53,43 @@ function midnightsOf(range: Span): number[] {
 export const datesOf = (range: Span): string[] => midnightsOf(range).map(koreanDate);
 
 /** The working hours within a range. Slots that touch count as one, across midnight too. */
-export function workingSpans({ slots, daysOff }: Omit<Calendar, 'busy'>, range: Span): DateSpan[] {
+export function workingSpans({ slots, daysOff }: Omit<Calendar, 'busy'>, range: Span): MillisSpan[] {
   const spans: Span[] = [];
   for (const midnight of midnightsOf(range)) {
     if (daysOff.length > 0 && daysOff.includes(koreanDate(midnight))) continue;
     const weekday = koreanWeekday(midnight);
-    for (const { start, end } of slots.filter((slot) => slot.weekday === weekday)) {
+    for (const slot of slots) {
+      if (slot.weekday !== weekday) continue;
       spans.push({
-        startAt: midnight + minutesOfDay(start) * MINUTE,
-        endAt: midnight + minutesOfDay(end) * MINUTE,
+        startAt: midnight + minutesOfDay(slot.start) * MINUTE,
+        endAt: midnight + minutesOfDay(slot.end) * MINUTE,
       });
     }
   }
   return clipSpans(joinSpans(spans), range);
 }
 
+/** The working hours of a range that no booking holds. */
+export const unbookedSpans = (calendar: Calendar, range: Span): MillisSpan[] =>
+  cutSpans(workingSpans(calendar, range), calendar.busy);
+
+/** Where a request made now may lie. */
+export const bookableSpan = (now: Instant): MillisSpan =>
+  inMillis({ startAt: nextStep(earliestStart(now)), endAt: bookingHorizon(now) });
+
 /** What is left of these times for a request made now. Free times that were fetched earlier shrink by this. */
-export function stillBookable(spans: readonly Span[], now: Instant): DateSpan[] {
-  const open = spanOf(nextStep(earliestStart(now)), bookingHorizon(now));
-  return clipSpans(spans, open).filter((span) => spanMinutes(span) >= MIN_BOOKING_MINUTES);
-}
+export const stillBookable = (spans: readonly Span[], now: Instant): DateSpan[] =>
+  clipSpans(spans, bookableSpan(now))
+    .filter((span) => spanMinutes(span) >= MIN_BOOKING_MINUTES)
+    .map(inDates);
 
 /** The stretches of a range in which a request made now could lie. */
 export const freeTimes = (calendar: Calendar, range: Span, now: Instant): DateSpan[] =>
-  stillBookable(cutSpans(workingSpans(calendar, range), calendar.busy), now);
+  stillBookable(unbookedSpans(calendar, range), now);
 
 /** One day's share of the free times, for a calendar. */
-export const freeOn = (free: readonly Span[], date: string): DateSpan[] => clipSpans(free, daysSpan(date));
+export const freeOn = (free: readonly Span[], date: string): DateSpan[] =>
+  clipSpans(free, daysSpan(date)).map(inDates);
 
 export const isFree = (free: readonly Span[], wanted: Span): boolean =>
   free.some((span) => covers(span, wanted));

@@ -9,9 +9,18 @@ import {
   plus,
   type Instant,
 } from '../time';
-import { datesOf, daysSpan, freeTimes, startsWithin, type Calendar } from './availability';
+import { bookableSpan, datesOf, daysSpan, startsWithin, unbookedSpans, type Calendar } from './availability';
 import { limitObstacle, type BookableChild, type ChildLimits } from './matching';
-import { spanMinutes, spanOf, type DateSpan, type Span } from './spans';
+import {
+  clipSpans,
+  covers,
+  inMillis,
+  joinSpans,
+  spanMinutes,
+  spanOf,
+  type DateSpan,
+  type Span,
+} from './spans';
 
 export const caregiverSorts = ['best', 'rating', 'price'] as const;
 export type CaregiverSort = (typeof caregiverSorts)[number];
@@ -50,8 +59,8 @@ interface Offer {
   caregivers: number;
 }
 
-const closestTo = (at: Instant) => (a: Offer, b: Offer) =>
-  Math.abs(a.start - millis(at)) - Math.abs(b.start - millis(at)) || a.start - b.start;
+const closestTo = (at: Instant) => (a: number, b: number) =>
+  Math.abs(a - millis(at)) - Math.abs(b - millis(at)) || a - b;
 
 /** Other times of the same length at which someone is free: on each of the nearest days, the nearest hour. */
 export function nearestTimes(
@@ -61,26 +70,30 @@ export function nearestTimes(
   now: Instant,
 ): (DateSpan & { caregivers: number })[] {
   const range = daysAround(wanted);
-  const minutes = spanMinutes(wanted);
+  const length = spanMinutes(wanted) * MINUTE;
   const childrenBusy = children.flatMap((child) => child.busy);
+  const calendars = caregivers.map((caregiver) => {
+    const { slots, daysOff, busy } = caregiver;
+    return { limits: caregiver, slots, daysOff, busy: [...busy, ...childrenBusy].map(inMillis) };
+  });
+  const [open] = clipSpans([range], bookableSpan(now));
+  if (!open) return [];
 
-  function offerOn(day: DateSpan): Offer[] {
-    const reach = {
-      startAt: day.startAt,
-      endAt: Math.min(millis(day.endAt) + minutes * MINUTE, millis(range.endAt)),
-    };
-    const freeAt = new Map<number, number>();
-    for (const caregiver of caregivers) {
-      if (limitObstacle(caregiver, children, day.startAt)) continue;
-      const { slots, daysOff, busy } = caregiver;
-      const free = freeTimes({ slots, daysOff, busy: [...busy, ...childrenBusy] }, reach, now);
-      for (const start of startsWithin(free, day, minutes)) freeAt.set(start, (freeAt.get(start) ?? 0) + 1);
-    }
+  function offerOn(day: DateSpan, within: Span): Offer[] {
+    const [reach] = clipSpans([{ startAt: day.startAt, endAt: millis(day.endAt) + length }], within);
+    if (!reach) return [];
+    // Each caregiver's stretches of possible starts, which include their ends.
+    const starts = calendars
+      .filter(({ limits }) => !limitObstacle(limits, children, day.startAt))
+      .flatMap((calendar) => unbookedSpans(calendar, reach))
+      .map(({ startAt, endAt }) => ({ startAt, endAt: endAt - length }))
+      .filter(({ startAt, endAt }) => startAt <= endAt);
     const sameHour = koreanInstant(koreanDate(day.startAt), koreanTime(wanted.startAt));
-    return [...freeAt]
-      .map(([start, caregivers]) => ({ start, caregivers }))
-      .sort(closestTo(sameHour))
-      .slice(0, 1);
+    const [start] = startsWithin(joinSpans(starts), day, 0).sort(closestTo(sameHour));
+    if (start === undefined) return [];
+    return [
+      { start, caregivers: starts.filter((span) => covers(span, { startAt: start, endAt: start })).length },
+    ];
   }
 
   // Nearest days first, until no further one can hold a nearer time.
@@ -93,7 +106,9 @@ export function nearestTimes(
   for (const day of days.sort((a, b) => gap(a) - gap(b))) {
     const furthest = offers[TIMES_OFFERED - 1];
     if (furthest && Math.abs(furthest.start - at) < gap(day)) break;
-    offers = [...offers, ...offerOn(day)].sort(closestTo(at)).slice(0, TIMES_OFFERED);
+    offers = [...offers, ...offerOn(day, open)]
+      .sort((a, b) => closestTo(at)(a.start, b.start))
+      .slice(0, TIMES_OFFERED);
   }
-  return offers.map(({ start, caregivers }) => ({ ...spanOf(start, start + minutes * MINUTE), caregivers }));
+  return offers.map(({ start, caregivers }) => ({ ...spanOf(start, start + length), caregivers }));
 }

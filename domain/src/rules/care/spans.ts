@@ -11,10 +11,23 @@ export interface DateSpan {
   endAt: Date;
 }
 
+/** For working out free times, where making dates would cost more than the rest. */
+export interface MillisSpan {
+  startAt: number;
+  endAt: number;
+}
+
+export const inMillis = (span: Span): MillisSpan => ({
+  startAt: millis(span.startAt),
+  endAt: millis(span.endAt),
+});
+
 export const spanOf = (startAt: Instant, endAt: Instant): DateSpan => ({
   startAt: new Date(startAt),
   endAt: new Date(endAt),
 });
+
+export const inDates = (span: Span): DateSpan => spanOf(span.startAt, span.endAt);
 
 export const spanMinutes = (span: Span): number => (millis(span.endAt) - millis(span.startAt)) / MINUTE;
 
@@ -26,33 +39,34 @@ export const covers = (outer: Span, inner: Span): boolean =>
   millis(outer.startAt) <= millis(inner.startAt) && millis(inner.endAt) <= millis(outer.endAt);
 
 /** In order, with those that touch or overlap made one. */
-export function joinSpans(spans: readonly Span[]): DateSpan[] {
-  const joined: DateSpan[] = [];
-  for (const span of [...spans].sort((a, b) => millis(a.startAt) - millis(b.startAt))) {
+export function joinSpans(spans: readonly Span[]): MillisSpan[] {
+  const joined: MillisSpan[] = [];
+  for (const span of spans.map(inMillis).sort((a, b) => a.startAt - b.startAt)) {
     const last = joined.at(-1);
-    if (!last || millis(span.startAt) > millis(last.endAt)) joined.push(spanOf(span.startAt, span.endAt));
-    else if (millis(span.endAt) > millis(last.endAt)) last.endAt = new Date(span.endAt);
+    if (!last || span.startAt > last.endAt) joined.push(span);
+    else last.endAt = Math.max(last.endAt, span.endAt);
   }
   return joined;
 }
 
-export const clipSpans = (spans: readonly Span[], range: Span): DateSpan[] =>
-  spans
-    .map((span) =>
-      spanOf(
-        Math.max(millis(span.startAt), millis(range.startAt)),
-        Math.min(millis(span.endAt), millis(range.endAt)),
-      ),
-    )
-    .filter((span) => spanMinutes(span) > 0);
+export function clipSpans(spans: readonly Span[], range: Span): MillisSpan[] {
+  const clipped: MillisSpan[] = [];
+  for (const span of spans) {
+    const startAt = Math.max(millis(span.startAt), millis(range.startAt));
+    const endAt = Math.min(millis(span.endAt), millis(range.endAt));
+    if (startAt < endAt) clipped.push({ startAt, endAt });
+  }
+  return clipped;
+}
 
-export const cutSpans = (spans: DateSpan[], cuts: readonly Span[]): DateSpan[] =>
-  cuts.reduce<DateSpan[]>(
-    (left, cut) =>
-      left.flatMap((span) =>
-        overlaps(span, cut)
-          ? clipSpans([spanOf(span.startAt, cut.startAt), spanOf(cut.endAt, span.endAt)], span)
-          : [span],
-      ),
-    spans,
-  );
+export function cutSpans(spans: MillisSpan[], cuts: readonly Span[]): MillisSpan[] {
+  let left = spans;
+  for (const cut of cuts) {
+    if (!left.some((span) => overlaps(span, cut))) continue;
+    left = [
+      ...clipSpans(left, { startAt: -Infinity, endAt: cut.startAt }),
+      ...clipSpans(left, { startAt: cut.endAt, endAt: Infinity }),
+    ];
+  }
+  return left;
+}
