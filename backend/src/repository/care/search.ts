@@ -37,12 +37,14 @@ const from = sql`${sql.placeholder('from')}::timestamptz`;
 const to = sql`${sql.placeholder('to')}::timestamptz`;
 const spans = sql`coalesce(json_agg(json_build_object('startAt', start_at, 'endAt', end_at)), '[]')`;
 
-// Bounding the start lets it read a B-tree, which costs a third of the index of ranges.
+// Bounding the start lets it read a B-tree, which is cheaper than the index of ranges.
 const isBusy = sql`claimed and start_at > ${sql.placeholder('earliest')}::timestamptz and start_at < ${to} and end_at > ${from}`;
 
 const isVisible = sql<boolean>`caregivers.status = 'approved' and users.suspended_at is null and ${notBlocked(viewer, caregivers.id)}`;
-/** The claimed spans that reach into the range asked for. */
-const busy = sql<Span[]>`(select ${spans} from bookings where caregiver_id = caregivers.id and ${isBusy})`;
+/** The claimed spans that reach into the range asked for. With no range, no booking is read. */
+const busy = sql<
+  Span[]
+>`(select ${spans} from bookings where ${from} < ${to} and caregiver_id = caregivers.id and ${isBusy})`;
 
 // These two read the viewer's own history once, and not once for each caregiver.
 const isSaved = sql<boolean>`caregivers.id in (select caregiver_id from saved_caregivers where user_id = ${viewer})`;
