@@ -79,6 +79,13 @@ export const bookings = pgTable(
     index('completed_sessions')
       .on(t.caregiverId, t.parentId, t.neighborhoodId)
       .where(sql`${t.status} = 'completed'`),
+    index('completed_for_family')
+      .on(t.parentId, t.caregiverId)
+      .where(sql`${t.status} = 'completed'`),
+    // Care search asks this of every caregiver nearby, and reads no row of the table.
+    index('claimed_times')
+      .on(t.caregiverId, t.startAt, t.endAt)
+      .where(sql`${t.claimed}`),
     index('bookings_with_problems')
       .on(t.startAt, t.id)
       .where(sql`${t.problemOpen}`),

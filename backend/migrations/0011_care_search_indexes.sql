@@ -1,0 +1,2 @@
+CREATE INDEX "completed_for_family" ON "bookings" USING btree ("parent_id","caregiver_id") WHERE "bookings"."status" = 'completed';--> statement-breakpoint
+CREATE INDEX "claimed_times" ON "bookings" USING btree ("caregiver_id","start_at","end_at") WHERE "bookings"."claimed";
