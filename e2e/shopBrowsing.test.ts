@@ -120,3 +120,25 @@ test('a delivered order is reviewed, and part of it is returned with a photo', a
   await tap(page, product.title);
   await see(page, 'Easy to wash <b>at night</b>');
 });
+
+test('a toast slides in, unless the phone asks for less motion', async () => {
+  const { id } = await shop.product();
+  async function placesOfToast(reducedMotion: 'reduce' | 'no-preference') {
+    const page = await demo.open(await demo.member(), { path: `/products/${id}`, reducedMotion });
+    await control(page, 'Add to cart').waitFor();
+    const watching = page.evaluate(async () => {
+      const tops = new Set<number>();
+      for (;;) {
+        await new Promise(requestAnimationFrame);
+        const toast = document.querySelector('[role=alert]');
+        if (toast) tops.add(toast.getBoundingClientRect().top);
+        else if (tops.size > 0) return tops.size;
+      }
+    });
+    await tap(page, 'Add to cart');
+    return watching;
+  }
+  // Where it waits unseen, and where it shows.
+  expect(await placesOfToast('reduce')).toBeLessThanOrEqual(2);
+  expect(await placesOfToast('no-preference')).toBeGreaterThan(2);
+});

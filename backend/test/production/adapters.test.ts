@@ -1,11 +1,12 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { loggable, ServiceDown } from '../../src/core/errors';
 import { senderByKind } from '../../src/libs/codes/byKind';
 import { smsGateway } from '../../src/libs/codes/smsGateway';
+import { smtpSender } from '../../src/libs/codes/smtp';
 import { httpProcessor } from '../../src/libs/payments/httpProcessor';
 import { gorushRelay } from '../../src/libs/push/gorush';
 import { SECRET, startBridge } from './support/bridge';
-import { serveHttp, startSmsGateway } from './support/loopback';
+import { serveHttp, startMailServer, startSmsGateway } from './support/loopback';
 
 async function started<Server extends { close(): void }>(starting: Promise<Server>) {
   const server = await starting;
@@ -100,4 +101,20 @@ test("a library's message is logged without the contact, code or token that it q
     new Error('No haru@example.com, 010-1234-5678, 123456 or eyJhbGc.eyJzdWI.c2ln here'),
   );
   expect(message).toBe('No … …, … or … here');
+});
+
+// 0.0.0.0 reaches the test's own server, and is not a name that is trusted as loopback.
+test.each([
+  ['offers no TLS', 'smtp', {}, 'ETLS'],
+  ['starts TLS with a certificate that nobody vouches for', 'smtp', { disabledCommands: [] }, 'ESOCKET'],
+  ['speaks TLS with such a certificate', 'smtps', { secure: true }, 'ESOCKET'],
+])('a mail server that %s gets neither the code nor the password', async (_, protocol, options, fault) => {
+  const onAuth = vi.fn((_auth, _session, done) => done(null, { user: 'dodam' }));
+  const mail = await started(startMailServer({ ...options, onAuth }));
+  const url = mail.url.replace('smtp', protocol).replace('127.0.0.1', '0.0.0.0');
+  const to = { kind: 'email', value: 'parent@example.com' } as const;
+  await expect(smtpSender({ url, from: 'hello@example.com' }).send(to, '123456', 'en')).rejects.toThrow(
+    fault,
+  );
+  expect(onAuth).not.toHaveBeenCalled();
 });

@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export async function serveHttp(
   handle: (request: IncomingMessage, body: string, response: ServerResponse) => unknown,
@@ -36,7 +36,7 @@ export async function startSmsGateway() {
 }
 
 /** A real SMTP server, which wants a password and knows no mailbox named `nobody`. */
-export async function startMailServer() {
+export async function startMailServer(options: SMTPServerOptions = {}) {
   const mails = new Map<string, string>();
   const server = new SMTPServer({
     allowInsecureAuth: true,
@@ -52,7 +52,10 @@ export async function startMailServer() {
       for (const { address } of envelope.rcptTo) mails.set(address, body);
       done();
     },
+    ...options,
   });
+  // A client that distrusts the certificate hangs up, which the server reports.
+  server.on('error', () => undefined);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `smtp://dodam:p%40ss%20word@127.0.0.1:${server.server.address().port}`,
