@@ -93,6 +93,9 @@ test('the post editor runs under the content security policy', async () => {
   const body = page.frameLocator('iframe').getByRole('textbox', { name: 'Text' });
   await body.fill('안녕하세요');
   expect(await body.innerText()).toContain('안녕하세요');
+  // Without the app's typeface, Hangul would depend on what the system has.
+  const typefaces = () => body.evaluate(() => [...document.fonts].map(({ status }) => status));
+  await expect.poll(typefaces).toEqual(['loaded', 'loaded']);
 });
 
 test('a refund that the bank refused is sent again from the desk, and paid once', async () => {

@@ -23,17 +23,13 @@
         display: flex;
         flex: 1;
       }
-      /* The splash screen, while the script is on its way. */
+      /* The splash screen, while the script is on its way. The name is drawn, since no typeface has come yet. */
       #root:not(:has([role]))::before {
-        content: '도담';
+        content: '';
         position: fixed;
         inset: 0;
-        display: grid;
-        place-items: center;
-        font:
-          bold 40px system-ui,
-          sans-serif;
-        color: #be2f4b;
+        background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 84 46' fill='none' stroke='%23be2f4b' stroke-width='5' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M32 7H9v16h23M20 23v14M4 37h33M63 6H48v14h16M73 3v20M73 13h7M51 30h22v12H51z'/%3E%3C/svg%3E")
+          center / 84px no-repeat;
       }
     </style>
   </head>

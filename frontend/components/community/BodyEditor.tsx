@@ -63,7 +63,7 @@ const pellPage = createHTML({
   color: colors.text,
   caretColor: colors.rose,
   placeholderColor: colors.muted,
-  contentCSSText: `font: ${typography.large.fontSize}px/1.5 system-ui, sans-serif; padding: ${space.md}px; word-break: keep-all;`,
+  contentCSSText: `font: ${typography.large.fontSize}px/1.5 Pretendard, system-ui, sans-serif; padding: ${space.md}px; word-break: keep-all;`,
   cssText: 'p, ul, ol { margin: 0; }',
   useContainer: false,
   pasteAsPlainText: true,

@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type Ref } from 'react';
+import bold from '@/assets/fonts/Pretendard-Bold.woff2';
+import regular from '@/assets/fonts/Pretendard-Regular.woff2';
 
 interface Props {
   source: { html: string };
@@ -9,7 +11,22 @@ interface Props {
 }
 
 const bridge = () =>
-  `<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, ${JSON.stringify(location.origin)}) }</script>`;
+  `<script>
+    window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, ${JSON.stringify(location.origin)}) };
+    addEventListener('message', (event) => {
+      if (!event.data.font) return;
+      event.stopImmediatePropagation();
+      document.fonts.add(new FontFace('Pretendard', event.data.font, { weight: event.data.weight }));
+    });
+  </script>`;
+
+/** A frame with no origin may not fetch our typeface, so it is handed the bytes. Offline it keeps the system's. */
+const lendTypeface = (frame: Window | null) =>
+  Promise.allSettled(
+    Object.entries({ normal: regular, bold }).map(async ([weight, file]) =>
+      frame?.postMessage({ weight, font: await (await fetch(file)).arrayBuffer() }, '*'),
+    ),
+  );
 
 // The frame inherits the page's content security policy, which runs an inline script only with the page's nonce.
 const permitted = (html: string) =>
@@ -43,7 +60,10 @@ export function WebView({ source, accessibilityLabel, onLoad, onMessage, ref }: 
       title={accessibilityLabel}
       sandbox="allow-scripts"
       srcDoc={permitted(source.html.replace('<head>', `<head>${bridge()}`))}
-      onLoad={onLoad}
+      onLoad={({ currentTarget }) => {
+        void lendTypeface(currentTarget.contentWindow);
+        onLoad?.();
+      }}
       style={{ flex: 1, width: '100%', border: 0 }}
     />
   );

@@ -49,7 +49,7 @@ export const en = {
     rate: 'Hourly rate',
     rateRange: (min: string, max: string) => `From ${min} to ${max}`,
     rateKept: 'Requests and bookings that you already have keep their rate.',
-    takeHome: 'You take home',
+    takeHome: 'Take-home pay',
     perHour: (amount: string) => `${amount}/h`,
     afterFee: 'After the 10% fee',
     youngest: 'Youngest age',
