@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type Ref } from 'react';
-import bold from '@/assets/fonts/Pretendard-Bold.woff2';
-import regular from '@/assets/fonts/Pretendard-Regular.woff2';
+import { fontFiles } from '@/styles/fonts.web';
 
 interface Props {
   source: { html: string };
@@ -23,8 +22,9 @@ const bridge = () =>
 /** A frame with no origin may not fetch our typeface, so it is handed the bytes. Offline it keeps the system's. */
 const lendTypeface = (frame: Window | null) =>
   Promise.allSettled(
-    Object.entries({ normal: regular, bold }).map(async ([weight, file]) =>
-      frame?.postMessage({ weight, font: await (await fetch(file)).arrayBuffer() }, '*'),
+    Object.entries({ normal: fontFiles.PretendardRegular, bold: fontFiles.PretendardBold }).map(
+      async ([weight, { uri }]) =>
+        frame?.postMessage({ weight, font: await (await fetch(uri)).arrayBuffer() }, '*'),
     ),
   );
 
