@@ -111,6 +111,8 @@ test.each([
 ])('a mail server that %s gets neither the code nor the password', async (_, protocol, options, fault) => {
   const onAuth = vi.fn((_auth, _session, done) => done(null, { user: 'dodam' }));
   const mail = await started(startMailServer({ ...options, onAuth }));
+  // A client that distrusts the certificate hangs up, which the server reports.
+  mail.server.on('error', () => undefined);
   const url = mail.url.replace('smtp', protocol).replace('127.0.0.1', '0.0.0.0');
   const to = { kind: 'email', value: 'parent@example.com' } as const;
   await expect(smtpSender({ url, from: 'hello@example.com' }).send(to, '123456', 'en')).rejects.toThrow(

@@ -54,11 +54,10 @@ export async function startMailServer(options: SMTPServerOptions = {}) {
     },
     ...options,
   });
-  // A client that distrusts the certificate hangs up, which the server reports.
-  server.on('error', () => undefined);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `smtp://dodam:p%40ss%20word@127.0.0.1:${server.server.address().port}`,
+    server,
     codeFor: (address: string) => codeIn(mails.get(address)),
     close: () => server.close(),
   };
